@@ -23,7 +23,7 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirec
 const TEST_FILES = ['**/*.test.js', 'test/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['dist/', 'output/', '**/.expo/']),
+  globalIgnores(['**/dist/', 'output/', '**/.expo/']),
   expoConfig,
   {
     rules: {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 export const PROPERTY_OPTIONS = { seed: 20220805, numRuns: 1500 };
 

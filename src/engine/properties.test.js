@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { assessBilirubin, convertMeasurement } from '.';
 import { assessmentInputArbitrary, mgdlArbitrary, PROPERTY_OPTIONS } from '../../test/arbitraries';
 

@@ -1,0 +1,43 @@
+import { describeGestationAndRisk, describeInput } from '../../advice/describeInputs';
+import { Button } from '../../components/Button';
+import { Card, CardSection } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ScrollColumn } from '../../components/Screen';
+import { Text } from '../../components/theme';
+import { useCalculation, useCalculator, useCalculatorActions } from '../../stores/StoresContext';
+import { useRelativeTimeFormatter } from '../shared/useRelativeTimeFormatter';
+import { useStartNewBaby } from './useStartNewBaby';
+
+function selectRecap({ input, inputs }) {
+  if (input !== null) return describeInput(input);
+  return inputs.gestWeeks === null ? 'Partly entered' : describeGestationAndRisk(inputs);
+}
+
+/** Stands in for the form and the result until the user says whose inputs these are. */
+export function BabyConfirmation() {
+  const { confirmSameBaby } = useCalculatorActions();
+  const startNewBaby = useStartNewBaby();
+  const editedAt = useCalculator((state) => state.editedAt);
+  const recap = useCalculation(selectRecap);
+  const formatTimestamp = useRelativeTimeFormatter();
+  return (
+    <ScrollColumn>
+      <Card>
+        <EmptyState
+          icon="child-care"
+          tone="question"
+          title="Is this the same baby?"
+          detail={`These inputs were entered ${formatTimestamp(editedAt)}.`}
+        >
+          <Text variant="row" textAlign="center" marginTop="m">
+            {recap}
+          </Text>
+        </EmptyState>
+        <CardSection gap="m" paddingVertical="xl">
+          <Button isLarge variant="filled" icon="refresh" label="New baby" onPress={startNewBaby} />
+          <Button isLarge icon="check" label="Same baby" onPress={confirmSameBaby} />
+        </CardSection>
+      </Card>
+    </ScrollColumn>
+  );
+}

@@ -1,0 +1,40 @@
+import { NumberField } from '../../../components/Form/TextField';
+import { createEntry, readEntry } from '../../../inputs/bilirubinEntry';
+import {
+  useCalculation,
+  useCalculator,
+  useCalculatorActions,
+  useInput,
+} from '../../../stores/StoresContext';
+import { UNIT_LABELS } from '../../../utils/formatValues';
+import { useFormFocus } from '../formFocus';
+import { BilirubinGroup } from './BilirubinGroup';
+
+function BilirubinField({ unit, hasError }) {
+  const { typeInputs } = useCalculatorActions();
+  return (
+    <NumberField
+      {...useFormFocus().fieldProps.bilirubin}
+      label={`Total bilirubin in ${UNIT_LABELS[unit]}`}
+      value={readEntry(useInput('bilirubin')).text}
+      hasError={hasError}
+      onChangeText={(text) => typeInputs({ bilirubin: createEntry(unit, text) })}
+    />
+  );
+}
+
+export function BilirubinInputs() {
+  const { updateInputs, updateBilirubinEntry } = useCalculatorActions();
+  const unit = useCalculator(({ inputs }) => inputs.bilirubin.unit);
+  const error = useCalculation(({ errors }) => errors.bilirubin);
+  return (
+    <BilirubinGroup
+      field={<BilirubinField unit={unit} hasError={Boolean(error)} />}
+      unit={unit}
+      method={useInput('measurementMethod')}
+      error={error}
+      onUpdateEntry={updateBilirubinEntry}
+      onChangeMethod={(measurementMethod) => updateInputs({ measurementMethod })}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { describeMeasurement } from '../../../advice/describeInputs';
+import { Button, IconButton } from '../../../components/Button';
+import { CardSection } from '../../../components/Card';
+import { FieldError } from '../../../components/Form/FieldError';
+import { Row, WrappingRow } from '../../../components/Row';
+import { Text } from '../../../components/theme';
+import {
+  useCalculation,
+  useCalculator,
+  useCalculatorActions,
+  useInput,
+} from '../../../stores/StoresContext';
+import { useEarlierValueSheet } from './EarlierValueSheet';
+
+function EarlierValueRow({ description, onRemove }) {
+  return (
+    <Row
+      flexGrow={1}
+      maxWidth="100%"
+      paddingLeft="l"
+      gap="none"
+      borderRadius="control"
+      backgroundColor="surfaceVariant"
+    >
+      <Text variant="label" flexGrow={1} flexShrink={1}>
+        {description}
+      </Text>
+      <IconButton
+        label={`Remove ${description}`}
+        icon="close"
+        color="onSurfaceVariant"
+        onPress={onRemove}
+      />
+    </Row>
+  );
+}
+
+/** Appears once there is an earlier value, and during phototherapy, where the trend matters. */
+export function EarlierValues() {
+  const { removeEarlierMeasurement } = useCalculatorActions();
+  const { openSheet, sheet } = useEarlierValueSheet();
+  const measurements = useInput('earlierMeasurements');
+  const isOnPhototherapy = useInput('phototherapyStatus') === 'active';
+  const unit = useCalculator(({ inputs }) => inputs.bilirubin.unit);
+  const error = useCalculation(({ errors }) => errors.earlierMeasurements);
+  if (measurements.length === 0 && !isOnPhototherapy) return null;
+
+  return (
+    <CardSection paddingVertical="s" gap="xs">
+      {measurements.length > 0 && <Text variant="label">Earlier values</Text>}
+      <WrappingRow gap="s">
+        {measurements.length === 0 && <Text variant="button">Earlier values</Text>}
+        {measurements.map((measurement, index) => (
+          <EarlierValueRow
+            key={index}
+            description={describeMeasurement(measurement, unit)}
+            onRemove={() => removeEarlierMeasurement(index)}
+          />
+        ))}
+        <Button icon="add" label="Add" aria-label="Add earlier value" onPress={openSheet} />
+      </WrappingRow>
+      <FieldError error={error} />
+      {sheet}
+    </CardSection>
+  );
+}

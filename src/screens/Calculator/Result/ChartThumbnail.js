@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { describeChartTitle } from '../../../advice/describeChart';
+import { SECTION_PROPS } from '../../../components/Card';
+import { buildCurveModel } from '../../../components/Chart/buildCurveModel';
+import { Chart } from '../../../components/Chart/Chart';
+import { CurveLayer } from '../../../components/Chart/CurveLayer';
+import { buildCurveScene } from '../../../components/Chart/curveScene';
+import { createFrame, getTicks } from '../../../components/Chart/frame';
+import { PatientLayer } from '../../../components/Chart/PatientLayer';
+import {
+  buildMarkers,
+  buildPatientScene,
+  getMarkerColumn,
+} from '../../../components/Chart/patientScene';
+import { createViewportAround } from '../../../components/Chart/viewport';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { chartSizes, Text } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import {
+  selectChartAges,
+  selectChartCurves,
+  selectChartMeasurements,
+} from '../../../stores/chartSelectors';
+import { useCalculation } from '../../../stores/StoresContext';
+import { UNIT_LABELS } from '../../../utils/formatValues';
+
+function Measurements({ plot, frame, unit }) {
+  const markers = buildMarkers(useCalculation(selectChartMeasurements), unit);
+  return <PatientLayer scene={buildPatientScene(frame, markers)} plot={plot} markers={markers} />;
+}
+
+/** The curve labels avoid the marker's whole column, so a new value moves only the marker. */
+function ThumbnailPlot({ plot, curves }) {
+  const { ageHours, earliestHours } = useCalculation(selectChartAges);
+  const model = useMemo(() => buildCurveModel(curves, { hasZoneLabels: false }), [curves]);
+  const frame = createFrame(plot, createViewportAround(ageHours, earliestHours));
+  const scene = buildCurveScene(frame, model, [getMarkerColumn(frame, ageHours)]);
+  return (
+    <>
+      <CurveLayer scene={scene} plot={plot} model={model} ticks={getTicks(frame)} />
+      <Measurements plot={plot} frame={frame} unit={curves.unit} />
+    </>
+  );
+}
+
+const selectLoweredCurvesNote = (calculation) =>
+  calculation.thresholds && describeChartTitle(calculation).loweredCurvesNote;
+
+export function ChartThumbnail() {
+  const navigation = useNavigation();
+  const curves = useCalculation(selectChartCurves);
+  const loweredCurvesNote = useCalculation(selectLoweredCurvesNote);
+  if (curves === null) return null;
+  return (
+    <Touchable
+      {...SECTION_PROPS}
+      aria-label="Open nomogram"
+      paddingBottom="none"
+      onPress={() => navigation.navigate('Nomogram')}
+    >
+      <Row>
+        <Text variant="label" flex={1}>
+          Nomogram <Text variant="secondary">· {UNIT_LABELS[curves.unit]} by age in hours</Text>
+        </Text>
+        <Icon name="open-in-full" size="small" />
+      </Row>
+      {loweredCurvesNote && <Text variant="caption">{loweredCurvesNote}</Text>}
+      <Chart
+        testID="chart-thumbnail"
+        unit={curves.unit}
+        height={chartSizes.thumbnailHeight}
+        renderPlot={(plot) => <ThumbnailPlot plot={plot} curves={curves} />}
+      />
+    </Touchable>
+  );
+}

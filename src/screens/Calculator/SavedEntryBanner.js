@@ -1,0 +1,32 @@
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/theme';
+import { provenance } from '../../guideline';
+import { getRecordTime } from '../../stores/calculationRecord';
+import { useCalculator } from '../../stores/StoresContext';
+import { useRelativeTimeFormatter } from '../shared/useRelativeTimeFormatter';
+
+function Banner({ record }) {
+  const formatTimestamp = useRelativeTimeFormatter();
+  const parts = [
+    `Saved entry from ${formatTimestamp(getRecordTime(record))}`,
+    record.label,
+    record.tableVersion !== provenance.tableVersion && 'recalculated with this version’s tables',
+  ];
+  return (
+    <Card backgroundColor="inverseSurface">
+      <Row paddingHorizontal="xl" paddingVertical="m">
+        <Icon name="bookmark" size="small" color="inversePrimary" />
+        <Text variant="label" color="onInverseSurface" flex={1}>
+          {parts.filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function SavedEntryBanner() {
+  const record = useCalculator((state) => state.savedEntry?.reopenedRecord ?? null);
+  return record && <Banner record={record} />;
+}

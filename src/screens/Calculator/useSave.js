@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { createRecord } from '../../stores/calculationRecord';
+import { selectCalculation } from '../../stores/selectCalculation';
+import { useCalculator, useHistory, useStores } from '../../stores/StoresContext';
+import { useWriteFeedback } from '../shared/useWriteFeedback';
+
+const selectHasVisibleResult = (state) =>
+  !state.needsBabyConfirmation && selectCalculation(state).stage === 'result';
+
+export function useSave() {
+  const { calculator, history, trackEvent } = useStores();
+  const navigation = useNavigation();
+  const reportWrite = useWriteFeedback();
+  const canSave = useCalculator(selectHasVisibleResult);
+  const savedId = useCalculator((state) => state.savedEntry?.id);
+  const isSaved = useHistory(
+    ({ records, hasWriteFailed }) =>
+      savedId !== undefined && !hasWriteFailed && records.some((record) => record?.id === savedId),
+  );
+
+  function saveCalculation() {
+    const state = calculator.getState();
+    const record = createRecord(selectCalculation(state), state.ensureSavedEntry());
+    if (state.savedEntry === null) trackEvent('calculationSaved');
+    reportWrite(history.getState().addRecord(record), 'Saved to History', {
+      label: 'View',
+      onPress: () => navigation.navigate('History'),
+    });
+  }
+
+  return { canSave, isSaved, saveCalculation };
+}

@@ -1,0 +1,31 @@
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useHistory, useShowMessage } from '../../stores/StoresContext';
+import { formatCount } from '../../utils/formatValues';
+
+export function DeleteAllSheet({ recordCount, hasHiddenData, onClose }) {
+  const deleteAll = useHistory((state) => state.deleteAll);
+  const showMessage = useShowMessage();
+  const deletedData = [
+    recordCount > 0 && formatCount(recordCount, 'saved calculation'),
+    hasHiddenData && 'the History that could not be read',
+  ];
+
+  async function handleDelete() {
+    onClose();
+    const outcome = await deleteAll();
+    showMessage(outcome === 'stored' ? 'History deleted' : 'Could not delete History. Try again.');
+  }
+
+  return (
+    <Sheet
+      icon="delete-outline"
+      title="Delete all of History?"
+      detail={`This removes ${deletedData.filter(Boolean).join(' and ')} from this phone. It cannot be undone.`}
+      onClose={onClose}
+    >
+      <Button isLarge variant="danger" label="Delete everything" onPress={handleDelete} />
+      <Button isLarge label="Cancel" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import {
+  describeChartContent,
+  describeChartStyles,
+  describeChartTitle,
+} from '../../advice/describeChart';
+import { Card } from '../../components/Card';
+import { Chart } from '../../components/Chart/Chart';
+import { Row } from '../../components/Row';
+import { Screen, useScrollPadding } from '../../components/Screen';
+import { Box, chartSizes, sizes, Text } from '../../components/theme';
+import { useCalculation } from '../../stores/StoresContext';
+import { UNIT_LABELS } from '../../utils/formatValues';
+import { useReturnToCalculator } from '../shared/useReturnToCalculator';
+import { InteractivePlot } from './InteractivePlot';
+import { ReadOut } from './ReadOut';
+import { useViewport } from './useViewport';
+import { ZoomControls } from './ZoomControls';
+
+function ChartTitle({ calculation }) {
+  const { group, edition, loweredCurvesNote } = describeChartTitle(calculation);
+  return (
+    <Box paddingHorizontal="xl" paddingVertical="l" gap="xxs">
+      <Text role="heading" variant="bodyStrong">
+        {group}
+      </Text>
+      <Text variant="secondary">{edition}</Text>
+      {loweredCurvesNote && (
+        <Text variant="label" color="escalation">
+          {loweredCurvesNote}
+        </Text>
+      )}
+    </Box>
+  );
+}
+
+function Nomogram({ calculation }) {
+  const { unit, ageHours } = calculation.input;
+  const { width, height } = useWindowDimensions();
+  const scrollPadding = useScrollPadding();
+  const viewportControls = useViewport();
+  const [readOutHour, setReadOutHour] = useState(null);
+  const isLandscape = width > height;
+
+  return (
+    // This ScrollView yields to the chart's gestures, and scrolls only on a short screen.
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[scrollPadding, { flexGrow: 1 }]}
+    >
+      <Box
+        flexGrow={1}
+        flexDirection={isLandscape ? 'row' : 'column'}
+        paddingHorizontal="l"
+        gap="m"
+      >
+        <Card flexGrow={1} flexShrink={isLandscape ? 1 : 0} flexBasis={isLandscape ? 0 : 'auto'}>
+          {!isLandscape && <ChartTitle calculation={calculation} />}
+          <Text variant="caption" paddingLeft="m" marginTop={isLandscape ? 'm' : 'none'}>
+            {UNIT_LABELS[unit]}
+          </Text>
+          <Chart
+            testID="chart"
+            accessible
+            role="img"
+            aria-label={describeChartContent(calculation)}
+            unit={unit}
+            flexGrow={1}
+            minHeight={chartSizes.minHeight}
+            marginHorizontal="xs"
+            renderPlot={(plot) => (
+              <InteractivePlot
+                plot={plot}
+                viewport={viewportControls.viewport}
+                readOutHour={readOutHour}
+                onReadOut={setReadOutHour}
+                onGestureStart={viewportControls.clearPreset}
+              />
+            )}
+          />
+          <Row justifyContent="center" paddingHorizontal="l" paddingBottom="m">
+            <Text variant="caption" textAlign="center" flexShrink={1}>
+              Age in hours{'\n'}
+              {describeChartStyles(calculation)}
+            </Text>
+          </Row>
+        </Card>
+        <Box gap="m" width={isLandscape ? sizes.sidePanel : undefined}>
+          {isLandscape && (
+            <Card>
+              <ChartTitle calculation={calculation} />
+            </Card>
+          )}
+          <ReadOut
+            calculation={calculation}
+            hour={readOutHour ?? ageHours}
+            onChangeHour={setReadOutHour}
+          />
+          <ZoomControls {...viewportControls} />
+        </Box>
+      </Box>
+    </ScrollView>
+  );
+}
+
+export function NomogramScreen() {
+  const calculation = useCalculation((current) => current);
+  const isLeaving = useReturnToCalculator(calculation.thresholds === null);
+  return (
+    <Screen title="Nomogram">
+      {!isLeaving && <Nomogram key={calculation.ageHours} calculation={calculation} />}
+    </Screen>
+  );
+}

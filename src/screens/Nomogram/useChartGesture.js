@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createFrame, getHourAtX, projectHour } from '../../components/Chart/frame';
+import { clampNumber, panViewport, zoomViewport } from '../../components/Chart/viewport';
+import { chartSizes } from '../../components/theme';
+import { limits } from '../../guideline';
+
+const MAX_HOUR = limits.maxAgeHours;
+const SNAP_DISTANCE = chartSizes.snapDistance;
+
+/** Pinch and drag change `viewport` on the UI thread. A tap reports the hour under it. */
+export function useChartGesture({ plot, viewport, ageHours, onReadOut, onGestureStart }) {
+  return useMemo(() => {
+    const pinch = Gesture.Pinch()
+      .withTestId('chart-pinch')
+      .onStart(() => scheduleOnRN(onGestureStart))
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        viewport.set(
+          zoomViewport(viewport.get(), scaleChange, focalX / plot.width, focalY / plot.height),
+        );
+      });
+
+    const pan = Gesture.Pan()
+      .withTestId('chart-pan')
+      .averageTouches(true)
+      .onStart(() => scheduleOnRN(onGestureStart))
+      .onChange(({ changeX, changeY }) => {
+        viewport.set(panViewport(viewport.get(), changeX / plot.width, changeY / plot.height));
+      });
+
+    const tap = Gesture.Tap()
+      .withTestId('chart-tap')
+      .onEnd(({ x }, isSuccess) => {
+        if (!isSuccess) return;
+        const frame = createFrame(plot, viewport.get());
+        const isOnBaby = Math.abs(projectHour(frame, ageHours) - x) <= SNAP_DISTANCE;
+        const tappedHour = clampNumber(Math.round(getHourAtX(frame, x)), 0, MAX_HOUR);
+        scheduleOnRN(onReadOut, isOnBaby ? ageHours : tappedHour);
+      });
+
+    return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
+  }, [plot, viewport, ageHours, onReadOut, onGestureStart]);
+}
