@@ -1,10 +1,10 @@
 import { editions, notices } from '../guideline';
 import { formatRecordDateTime } from '../utils/formatTimes';
-import { formatAgeInDays, formatGestWeeks, formatLevel } from '../utils/formatValues';
+import { formatAgeInDays, formatGestWeeks } from '../utils/formatValues';
 import { convertToAscii } from '../utils/text';
 import { describeClockWindow } from './describeFollowUps';
 import { describeMeasurement, describePhototherapy, describeValue } from './describeInputs';
-import { describeDistance, listThresholds } from './describeThresholds';
+import { describeDistance, describeStopLevel, listThresholds } from './describeThresholds';
 
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
@@ -23,13 +23,13 @@ function listInputLines(inputs, input, formatTimestamp) {
 }
 
 function listThresholdLines(input, result) {
+  const stopLevel = describeStopLevel({ input, thresholds: result });
   return [
     ...listThresholds(result, input.unit).map(
       ({ name, valueText, unitLabel, levelMgdl }) =>
         `${name} threshold: ${valueText} ${unitLabel} (value is ${describeDistance(input, levelMgdl)}).`,
     ),
-    result.stopThresholdMgdl !== null &&
-      `Stop level: ${formatLevel(result.stopThresholdMgdl, input.unit)}.`,
+    stopLevel && `${stopLevel}.`,
   ];
 }
 

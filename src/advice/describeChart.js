@@ -2,7 +2,7 @@ import { areRiskZonesApplicable, readPercentiles } from '../engine';
 import { editions, notices } from '../guideline';
 import { formatGestWeeks, formatLevel, formatLevelNumber } from '../utils/formatValues';
 import { describeMeasurement } from './describeInputs';
-import { describeDistance, listThresholds } from './describeThresholds';
+import { describeDistance, describeStopLevel, listThresholds } from './describeThresholds';
 
 export function describeChartTitle({ input, thresholds }) {
   const riskText = `${input.neuroRisk ? 'with a' : 'no'} neurotoxicity risk factor`;
@@ -30,16 +30,12 @@ export function describeChartStyles({ input }) {
     hasSkinReading && 'Circle: serum. Diamond: skin.',
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 /** Reads out the stop level or the percentile tracks at `hour`, or null if neither applies. */
 export function describeOtherCurves({ input, thresholds }, hour) {
-  if (thresholds.stopThresholdMgdl !== null) {
-    const stopLevel = formatLevel(thresholds.stopThresholdMgdl, input.unit);
-    return `Stop level: ${stopLevel}, for a start at ${input.phototherapyStartAgeHours} h`;
-  }
-  if (input.edition !== 'previous') return null;
+  if (input.edition === 'current') return describeStopLevel({ input, thresholds });
   if (!areRiskZonesApplicable(input)) return notices.noRiskZoneByPhototherapy;
   const percentiles = readPercentiles(hour);
   if (percentiles === null) return notices.noRiskZoneByAge;
@@ -63,8 +59,7 @@ export function describeChartContent(calculation) {
     ...input.earlierMeasurements.map((earlier) => `Earlier: ${describeMeasurement(earlier, unit)}`),
     advice ? describeMeasurement(input, unit) : `At ${input.ageHours} h`,
     ...listThresholds(thresholds, unit).map(describeThreshold),
-    thresholds.stopThresholdMgdl !== null &&
-      `Stop level ${formatLevel(thresholds.stopThresholdMgdl, unit)}`,
+    describeStopLevel(calculation),
     advice?.riskZone && `Risk zone: ${advice.riskZone.name}`,
   ]
     .filter(Boolean)

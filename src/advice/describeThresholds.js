@@ -1,5 +1,5 @@
 import { getDistanceFromLevel } from '../engine';
-import { formatLevelNumber, formatNumber, UNIT_LABELS } from '../utils/formatValues';
+import { formatLevel, formatLevelNumber, formatNumber, UNIT_LABELS } from '../utils/formatValues';
 
 const THRESHOLD_KINDS = [
   { kind: 'phototherapy', name: 'Phototherapy', resultKey: 'photoThresholdMgdl' },
@@ -18,6 +18,12 @@ export function listThresholds(thresholds, unit) {
       unitLabel: UNIT_LABELS[unit],
     }),
   );
+}
+
+export function describeStopLevel({ input, thresholds }) {
+  if (thresholds === null || thresholds.stopThresholdMgdl === null) return null;
+  const level = formatLevel(thresholds.stopThresholdMgdl, input.unit);
+  return `Stop level: ${level}, for a start at ${input.phototherapyStartAgeHours} h`;
 }
 
 /** For example "1.4 below". */

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Box, chartSizes, useTheme } from '../theme';
+import { chartSizes, useTheme } from '../theme';
 import { ChartText } from './ChartText';
 import { estimateTextBox } from './placeLabels';
 import { SceneCanvas, ScenePath, SceneView } from './SceneElements';
@@ -50,9 +50,7 @@ const CurveLabels = memo(function CurveLabels({ scene, plot, model }) {
       id={id}
       style={estimateTextBox(text, chartSizes.label, plot.fontScale)}
     >
-      <Box borderRadius="small" backgroundColor="chartLabelBackground">
-        <ChartText color={color}>{text}</ChartText>
-      </Box>
+      <ChartText color={color}>{text}</ChartText>
     </SceneView>
   ));
 });

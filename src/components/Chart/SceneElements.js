@@ -19,7 +19,11 @@ function getPositionStyle(position) {
   'worklet';
   return {
     opacity: position ? 1 : 0,
-    transform: [{ translateX: position?.x ?? 0 }, { translateY: position?.y ?? 0 }],
+    transform: [
+      { translateX: position?.x ?? 0 },
+      { translateY: position?.y ?? 0 },
+      { rotate: `${position?.rotation ?? 0}rad` },
+    ],
   };
 }
 

@@ -77,7 +77,7 @@ function buildCurrentModel(getPoints, unit) {
         text: 'Escalation',
         color: 'escalation',
         points: escalation,
-        sides: ['below'],
+        sides: ['below', 'above'],
       },
     ],
   };

@@ -8,7 +8,7 @@ const { tickLabel, label } = chartSizes;
 export function buildCurveScene(frame, model, obstacles) {
   'worklet';
   const paths = { grid: '' };
-  const positions = placeLabels(frame, model.labels, obstacles);
+  const positions = placeLabels(frame, model, obstacles);
   const ticks = getTicks(frame);
   const tickWidth = tickLabel.width * frame.fontScale;
 

@@ -14,11 +14,11 @@ import { clampNumber } from './viewport';
 
 const PILL = chartSizes.pill;
 
-/** Returns a marker for each measurement. They are in age order, so the last is the current one. */
-export function buildMarkers(measurements, unit) {
+/** Returns a marker for each measurement. The one at `currentAgeHours` is the current one. */
+export function buildMarkers(measurements, unit, currentAgeHours) {
   return measurements.map((measurement, index) => {
     const level = convertMeasurement(measurement, unit);
-    const isCurrent = index === measurements.length - 1;
+    const isCurrent = measurement.ageHours === currentAgeHours;
     const isClipped = level > LEVEL_AXES[unit].topLevel;
     const sizeName = isCurrent ? 'current' : 'earlier';
     return {
@@ -36,13 +36,14 @@ export function buildMarkers(measurements, unit) {
 }
 
 /** Puts the text under the marker, or over it near the bottom, and always inside the plot. */
-function placePill(frame, text, x, y) {
+function placePill(frame, text, x, y, hasTrendLine) {
   'worklet';
   const size = estimateTextBox(text, PILL, frame.fontScale);
   const fitsBelow = y + PILL.gap + size.height <= frame.height;
   return {
     ...size,
-    x: clampNumber(x - PILL.gap, 0, frame.width - size.width),
+    // The trend line arrives from the left, so the text then moves to the right.
+    x: clampNumber(x - (hasTrendLine ? PILL.gap : size.width / 2), 0, frame.width - size.width),
     y: fitsBelow ? y + PILL.gap : y - PILL.gap - size.height,
   };
 }
@@ -56,21 +57,17 @@ export function buildPatientScene(frame, markers) {
     const y = isClipped ? 0 : projectLevel(frame, level);
     if (isInsideFrame(frame, x, y)) {
       positions[id] = { x: x - size / 2, y: y - size / 2, width: size, height: size };
-      if (text !== null) positions[`${id}-text`] = placePill(frame, text, x, y);
+      if (text !== null) positions[`${id}-text`] = placePill(frame, text, x, y, markers.length > 1);
     }
   }
   const points = markers.map(({ hour, level }) => [hour, Math.min(level, frame.topLevel)]);
   return { positions, paths: { trend: createLinePath(projectPoints(frame, points)) } };
 }
 
-/** Returns the full-height strip in which a marker at `hour` and its text can appear. */
-export function getMarkerColumn(frame, hour) {
-  const x = projectHour(frame, hour);
-  const pill = placePill(frame, `00.0 at ${hour} h`, x, 0);
-  return {
-    x: Math.min(pill.x, x - PILL.gap),
-    y: -frame.top,
-    width: pill.width,
-    height: frame.height,
-  };
+/** Returns boxes that cover the earlier markers, and the current one at any value. */
+export function getReservedBoxes(frame, ageHours, earlierMarkers) {
+  const x = projectHour(frame, ageHours);
+  const pill = placePill(frame, `00.0 at ${ageHours} h`, x, 0, earlierMarkers.length > 0);
+  const column = { x: pill.x, y: -frame.top, width: pill.width, height: frame.top + frame.height };
+  return [column, ...Object.values(buildPatientScene(frame, earlierMarkers).positions)];
 }

@@ -3,6 +3,10 @@ import { getHourAtX, projectHour, projectLevel } from './frame';
 
 const LABEL = chartSizes.label;
 const CANDIDATE_COUNT = 8;
+const SEGMENT_COUNT = 3;
+const SIDE_DIRECTIONS = { above: -1, middle: 0, below: 1 };
+// A line through one segment of a label costs as much as this many covered square points.
+const LINE_CROSSING_COST = 40;
 
 /** Estimates a label's size from its length, so that no frame waits for a text measurement. */
 export function estimateTextBox(text, metrics, fontScale) {
@@ -13,6 +17,7 @@ export function estimateTextBox(text, metrics, fontScale) {
   };
 }
 
+/** Returns the line's y at `x`, continuing its first or last segment beyond its ends. */
 function getLineY(frame, points, x) {
   'worklet';
   const hour = getHourAtX(frame, x);
@@ -27,14 +32,23 @@ function getLineY(frame, points, x) {
   return projectLevel(frame, points[low][1] + (points[high][1] - points[low][1]) * fraction);
 }
 
-function getLabelY(frame, points, side, { x, width, height }) {
+/** Lays a label along its line from `x`. `segments` are upright boxes that approximate it. */
+function createCandidate(frame, points, side, x, { width, height }) {
   'worklet';
-  if (side === 'middle') return getLineY(frame, points, x + width / 2) - height / 2;
   const leftY = getLineY(frame, points, x);
   const rightY = getLineY(frame, points, x + width);
-  return side === 'above'
-    ? Math.min(leftY, rightY) - height - LABEL.gap
-    : Math.max(leftY, rightY) + LABEL.gap;
+  const rotation = Math.atan2(rightY - leftY, width);
+  const lineY = (leftY + rightY) / 4 + getLineY(frame, points, x + width / 2) / 2;
+  const offset = (SIDE_DIRECTIONS[side] * (height / 2 + LABEL.gap)) / Math.cos(rotation);
+  const y = lineY + offset - height / 2;
+
+  const segments = [];
+  for (let index = 0; index < SEGMENT_COUNT; index += 1) {
+    const rise = (rightY - leftY) * ((index + 0.5) / SEGMENT_COUNT - 0.5);
+    const segmentWidth = width / SEGMENT_COUNT;
+    segments.push({ x: x + index * segmentWidth, y: y + rise, width: segmentWidth, height });
+  }
+  return { x, y, rotation, segments };
 }
 
 function getOverlapArea(first, second) {
@@ -46,44 +60,65 @@ function getOverlapArea(first, second) {
   return Math.max(0, width) * Math.max(0, height);
 }
 
-/** Returns the first free box along the label's line, from the right, or the least covered one. */
-function findLabelBox(frame, { text, points, sides }, occupiedBoxes) {
+function isCrossedByLine(frame, box, points) {
+  'worklet';
+  const x = box.x + box.width / 2;
+  const hour = getHourAtX(frame, x);
+  if (hour < points[0][0] || hour > points[points.length - 1][0]) return false;
+  const y = getLineY(frame, points, x);
+  return y > box.y && y < box.y + box.height;
+}
+
+function getCandidateCost(frame, { segments }, occupiedBoxes, lines) {
+  'worklet';
+  let cost = 0;
+  for (const segment of segments) {
+    if (segment.y < -frame.top || segment.y + segment.height > frame.height) return Infinity;
+    for (const box of occupiedBoxes) cost += getOverlapArea(segment, box);
+    for (const { points } of lines) {
+      if (isCrossedByLine(frame, segment, points)) cost += LINE_CROSSING_COST;
+    }
+  }
+  return cost;
+}
+
+/** Returns the first free position along the label's line, from the right, or the cheapest. */
+function findLabelPosition(frame, { text, points, sides }, occupiedBoxes, lines) {
   'worklet';
   const size = estimateTextBox(text, LABEL, frame.fontScale);
   const minX = Math.max(0, projectHour(frame, points[0][0]));
-  const lineEndX = Math.min(frame.width, projectHour(frame, points[points.length - 1][0]));
-  const maxX = lineEndX - size.width - LABEL.gap;
+  const maxX = Math.min(frame.width, projectHour(frame, points[points.length - 1][0])) - size.width;
   if (maxX < minX) return null;
 
-  let bestBox = null;
-  let leastOverlap = Infinity;
+  let bestCandidate = null;
+  let lowestCost = Infinity;
   for (let index = 0; index < CANDIDATE_COUNT; index += 1) {
     const x = maxX - ((maxX - minX) * index) / (CANDIDATE_COUNT - 1);
     for (const side of sides) {
-      const box = { ...size, x, y: getLabelY(frame, points, side, { ...size, x }) };
-      const isInsidePlot = box.y >= -frame.top && box.y + box.height <= frame.height;
-      const overlap = occupiedBoxes.reduce((sum, other) => sum + getOverlapArea(box, other), 0);
-      if (isInsidePlot && overlap === 0) return box;
-      if (isInsidePlot && overlap < leastOverlap) {
-        bestBox = box;
-        leastOverlap = overlap;
+      const candidate = createCandidate(frame, points, side, x, size);
+      const cost = getCandidateCost(frame, candidate, occupiedBoxes, lines);
+      if (cost === 0) return candidate;
+      if (cost < lowestCost) {
+        bestCandidate = candidate;
+        lowestCost = cost;
       }
     }
   }
-  return bestBox;
+  return bestCandidate;
 }
 
-/** Returns a box by id for each label whose line is visible, clear of `obstacles` if possible. */
-export function placeLabels(frame, labels, obstacles) {
+/** Returns a position by id for each label whose line is visible, clear of `obstacles` if possible. */
+export function placeLabels(frame, { labels, lines }, obstacles) {
   'worklet';
+  const thresholdLines = lines.filter(({ width }) => width !== 'thin');
   const occupiedBoxes = [...obstacles];
-  const boxesById = {};
+  const positionsById = {};
   for (const label of labels) {
-    const box = findLabelBox(frame, label, occupiedBoxes);
-    if (box !== null) {
-      boxesById[label.id] = box;
-      occupiedBoxes.push(box);
+    const position = findLabelPosition(frame, label, occupiedBoxes, thresholdLines);
+    if (position !== null) {
+      positionsById[label.id] = position;
+      occupiedBoxes.push(...position.segments);
     }
   }
-  return boxesById;
+  return positionsById;
 }

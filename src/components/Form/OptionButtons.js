@@ -1,8 +1,10 @@
+import { useWindowDimensions } from 'react-native';
 import { Box, sizes, Text, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
 
 /** Large buttons that choose one of `options`, each `{ value, label, spokenLabel }`. */
 export function OptionButtons({ label, options, value, onChange }) {
+  const { fontScale } = useWindowDimensions();
   // The gaps are padding inside each button, so six touch targets fit a 320 pt screen.
   const marginHorizontal = -useTheme().spacing.xxs;
   return (
@@ -23,13 +25,13 @@ export function OptionButtons({ label, options, value, onChange }) {
             aria-label={option.spokenLabel}
             aria-checked={isSelected}
             flexGrow={1}
+            flexBasis={sizes.touchTarget * fontScale}
             paddingHorizontal="xxs"
             onPress={() => onChange(option.value)}
           >
             <Box
               flexGrow={1}
               justifyContent="center"
-              paddingHorizontal="xxs"
               borderRadius="control"
               borderWidth={sizes.border}
               borderColor={isSelected ? 'primary' : 'outline'}

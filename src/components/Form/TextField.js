@@ -81,7 +81,7 @@ export function NumberField({ hasNextField = false, ...props }) {
 export function NumberFieldFrame({ suffix, children }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <Box width={sizes.numberField * fontScale} flexGrow={0.25} justifyContent="center">
+    <Box width={sizes.numberField * fontScale} justifyContent="center">
       {suffix && (
         <Box aria-hidden position="absolute" right={0} paddingRight="m">
           <Text variant="secondary">{suffix}</Text>

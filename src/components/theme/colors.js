@@ -32,7 +32,6 @@ export const lightColors = {
   inversePrimary: '#A9DCC0',
   scrim: 'rgba(18, 21, 31, 0.5)',
   chartGrid: 'rgba(35, 40, 63, 0.1)',
-  chartLabelBackground: 'rgba(255, 255, 255, 0.78)',
 };
 
 export const darkColors = {
@@ -61,5 +60,4 @@ export const darkColors = {
   inversePrimary: '#25594A',
   scrim: 'rgba(0, 0, 0, 0.65)',
   chartGrid: 'rgba(236, 238, 244, 0.1)',
-  chartLabelBackground: 'rgba(28, 32, 48, 0.78)',
 };

@@ -15,6 +15,7 @@ const createVariant = (fontFamily, fontSize, lineHeight, color = 'onSurface') =>
   fontFamily,
   fontSize,
   lineHeight,
+  letterSpacing: 0,
   color,
 });
 
@@ -22,7 +23,7 @@ export const lightTheme = createTheme({
   isDark: false,
   colors: lightColors,
   spacing: { none: 0, xxs: 2, xs: 4, s: 6, m: 8, l: 12, xl: 14, xxl: 20, xxxl: 32 },
-  borderRadii: { none: 0, small: 4, inner: 8, control: 10, card: 14, sheet: 22, round: 999 },
+  borderRadii: { none: 0, inner: 8, control: 10, card: 14, sheet: 22, round: 999 },
   shadows: { raised: '0 1px 2px rgba(18, 21, 31, 0.12)' },
   opacities: { pressed: 0.6, disabled: 0.4 },
   textVariants: {

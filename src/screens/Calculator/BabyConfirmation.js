@@ -29,7 +29,7 @@ export function BabyConfirmation() {
           title="Is this the same baby?"
           detail={`These inputs were entered ${formatTimestamp(editedAt)}.`}
         >
-          <Text variant="row" textAlign="center" marginTop="m">
+          <Text variant="label" textAlign="center" marginTop="m">
             {recap}
           </Text>
         </EmptyState>

@@ -22,7 +22,7 @@ export function DisclaimerScreen() {
         <Text role="heading" variant="display" marginTop="xxl">
           Bilimark
         </Text>
-        <Text variant="lead">Newborn jaundice thresholds and follow-up, at the bedside.</Text>
+        <Text variant="lead">{'Newborn jaundice thresholds and\nfollow-up, at the bedside.'}</Text>
       </Box>
       <SettingsReadNotice />
       <Card>

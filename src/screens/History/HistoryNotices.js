@@ -18,7 +18,7 @@ export function HistoryNotices() {
     />
   );
   return (
-    <Column>
+    <Column paddingBottom="s">
       <Row paddingHorizontal="xs" paddingVertical="xs">
         <Icon name="lock" size="small" color="onSurfaceVariant" />
         <Text variant="secondary" flex={1}>

@@ -21,8 +21,9 @@ const getRecordKey = (record, index) =>
 
 function EmptyHistory() {
   const { colors } = useTheme();
-  const isLoading = useHistory(({ status }) => status === 'loading');
-  if (isLoading) return <ActivityIndicator aria-label="Loading History" color={colors.primary} />;
+  const status = useHistory((state) => state.status);
+  if (status === 'loading')
+    return <ActivityIndicator aria-label="Loading History" color={colors.primary} />;
   return (
     <Column>
       <EmptyState

@@ -36,7 +36,10 @@ export function InteractivePlot({ plot, viewport, readOutHour, onReadOut, onGest
   const measurements = useCalculation(selectChartMeasurements);
   const ageHours = useCalculation((calculation) => calculation.ageHours);
   const model = useMemo(() => buildCurveModel(curves, { hasZoneLabels: true }), [curves]);
-  const markers = useMemo(() => buildMarkers(measurements, curves.unit), [measurements, curves]);
+  const markers = useMemo(
+    () => buildMarkers(measurements, curves.unit, ageHours),
+    [measurements, curves, ageHours],
+  );
 
   const frame = useDerivedValue(() => createFrame(plot, viewport.get()));
   const patientScene = useDerivedValue(() => buildPatientScene(frame.get(), markers));

@@ -8,7 +8,7 @@ import {
 } from '../../advice/describeChart';
 import { Card } from '../../components/Card';
 import { Chart } from '../../components/Chart/Chart';
-import { Row } from '../../components/Row';
+
 import { Screen, useScrollPadding } from '../../components/Screen';
 import { Box, chartSizes, sizes, Text } from '../../components/theme';
 import { useCalculation } from '../../stores/StoresContext';
@@ -58,7 +58,12 @@ function Nomogram({ calculation }) {
       >
         <Card flexGrow={1} flexShrink={isLandscape ? 1 : 0} flexBasis={isLandscape ? 0 : 'auto'}>
           {!isLandscape && <ChartTitle calculation={calculation} />}
-          <Text variant="caption" paddingLeft="m" marginTop={isLandscape ? 'm' : 'none'}>
+          <Text
+            variant="captionStrong"
+            color="onSurfaceVariant"
+            paddingLeft="xl"
+            marginTop={isLandscape ? 'm' : 'none'}
+          >
             {UNIT_LABELS[unit]}
           </Text>
           <Chart
@@ -80,12 +85,14 @@ function Nomogram({ calculation }) {
               />
             )}
           />
-          <Row justifyContent="center" paddingHorizontal="l" paddingBottom="m">
-            <Text variant="caption" textAlign="center" flexShrink={1}>
-              Age in hours{'\n'}
+          <Box paddingHorizontal="l" paddingBottom="m" gap="xs">
+            <Text variant="captionStrong" color="onSurfaceVariant" textAlign="center">
+              Age in hours
+            </Text>
+            <Text variant="caption" textAlign="center">
               {describeChartStyles(calculation)}
             </Text>
-          </Row>
+          </Box>
         </Card>
         <Box gap="m" width={isLandscape ? sizes.sidePanel : undefined}>
           {isLandscape && (

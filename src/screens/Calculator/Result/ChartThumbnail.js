@@ -11,7 +11,7 @@ import { PatientLayer } from '../../../components/Chart/PatientLayer';
 import {
   buildMarkers,
   buildPatientScene,
-  getMarkerColumn,
+  getReservedBoxes,
 } from '../../../components/Chart/patientScene';
 import { createViewportAround } from '../../../components/Chart/viewport';
 import { Icon } from '../../../components/Icon';
@@ -23,11 +23,11 @@ import {
   selectChartCurves,
   selectChartMeasurements,
 } from '../../../stores/chartSelectors';
-import { useCalculation } from '../../../stores/StoresContext';
+import { useCalculation, useInput } from '../../../stores/StoresContext';
 import { UNIT_LABELS } from '../../../utils/formatValues';
 
-function Measurements({ plot, frame, unit }) {
-  const markers = buildMarkers(useCalculation(selectChartMeasurements), unit);
+function Measurements({ plot, frame, unit, ageHours }) {
+  const markers = buildMarkers(useCalculation(selectChartMeasurements), unit, ageHours);
   return <PatientLayer scene={buildPatientScene(frame, markers)} plot={plot} markers={markers} />;
 }
 
@@ -36,11 +36,12 @@ function ThumbnailPlot({ plot, curves }) {
   const { ageHours, earliestHours } = useCalculation(selectChartAges);
   const model = useMemo(() => buildCurveModel(curves, { hasZoneLabels: false }), [curves]);
   const frame = createFrame(plot, createViewportAround(ageHours, earliestHours));
-  const scene = buildCurveScene(frame, model, [getMarkerColumn(frame, ageHours)]);
+  const earlierMarkers = buildMarkers(useInput('earlierMeasurements'), curves.unit, ageHours);
+  const scene = buildCurveScene(frame, model, getReservedBoxes(frame, ageHours, earlierMarkers));
   return (
     <>
       <CurveLayer scene={scene} plot={plot} model={model} ticks={getTicks(frame)} />
-      <Measurements plot={plot} frame={frame} unit={curves.unit} />
+      <Measurements plot={plot} frame={frame} unit={curves.unit} ageHours={ageHours} />
     </>
   );
 }

@@ -1,4 +1,9 @@
-import { describeDistance, listThresholds } from '../../../advice/describeThresholds';
+import {
+  describeDistance,
+  describeStopLevel,
+  listThresholds,
+} from '../../../advice/describeThresholds';
+import { CardSection } from '../../../components/Card';
 import { Text } from '../../../components/theme';
 import { ThresholdColumns } from '../../../components/ThresholdColumns';
 import { useCalculation } from '../../../stores/StoresContext';
@@ -18,7 +23,18 @@ function renderDistance({ levelMgdl }) {
 }
 
 export function Thresholds() {
+  const stopLevel = useCalculation(describeStopLevel);
   return (
-    <ThresholdColumns thresholds={useCalculation(selectThresholds)} renderFooter={renderDistance} />
+    <>
+      <ThresholdColumns
+        thresholds={useCalculation(selectThresholds)}
+        renderFooter={renderDistance}
+      />
+      {stopLevel && (
+        <CardSection paddingVertical="m">
+          <Text variant="secondary">{stopLevel}</Text>
+        </CardSection>
+      )}
+    </>
   );
 }
