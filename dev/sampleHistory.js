@@ -30,7 +30,7 @@ export function createSampleHistory(count, newestAt) {
       ...fields,
       bilirubin: createEntry(unit, value),
     };
-    const calculation = selectCalculation({ inputs, editedAt: createdAt, isTyping: false });
+    const calculation = selectCalculation({ inputs, editedAt: createdAt });
     const id = `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
     return { ...createRecord(calculation, { id, createdAt }), label };
   });

@@ -10,8 +10,8 @@ import { createHttpDestination } from './services/createHttpDestination';
 const reportingUrl = process.env.EXPO_PUBLIC_REPORTING_URL;
 
 async function isConnected() {
-  const networkState = await getNetworkStateAsync();
-  return Boolean(networkState.isConnected && networkState.isInternetReachable);
+  // isInternetReachable is false on Android behind a proxy that blocks the system's own check.
+  return (await getNetworkStateAsync()).isConnected === true;
 }
 
 /** Everything that the app needs from the phone. dev/ and the tests replace parts of it. */

@@ -110,7 +110,9 @@ export async function enterTimes(birthTime, sampleTime) {
 }
 
 export async function layOutChart(testID) {
-  fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout: CHART_SIZE } });
+  fireEvent(screen.getByTestId(testID, { includeHiddenElements: true }), 'layout', {
+    nativeEvent: { layout: CHART_SIZE },
+  });
   await advanceTime(100);
 }
 

@@ -59,7 +59,7 @@ async function enterTimes(app, birthTime, sampleTime, value) {
   await app.enterBaby({ age: null, value });
 }
 
-async function enterRiseDuringPhototherapy(app) {
+export async function enterRiseDuringPhototherapy(app) {
   await app.enterBaby({ age: '38', value: '17.5' });
   await tapButtons(app, 'Repeat value', 'Yes, at the time of this sample');
   await app.enterRepeat('48', '19.0');

@@ -43,6 +43,12 @@ describe('the headline', () => {
     });
   });
 
+  test('warns when an unknown trend could mean escalation', () => {
+    const { title } = getAdvice({ phototherapyStatus: 'active', bilirubinValue: 19 }).headline;
+
+    expect(title).toBe('Continue phototherapy; escalate if rising');
+  });
+
   test('has the emergency tone exactly when the recommendation is an emergency', () => {
     assertForAnyCalculation(({ input }) => {
       const { result, advice } = createCalculation({ ...input, isUnitInDoubt: false });
@@ -69,6 +75,21 @@ describe('the follow-up', () => {
     expect(listTitles({ phototherapyStatus: 'stopped', bilirubinValue: 15.9 })).toEqual([
       'Serum bilirubin in 4–24 hours',
       'Rebound check, counted from stopping',
+    ]);
+  });
+
+  test('from a skin reading that needs serum, it is provisional and has no clock window', () => {
+    const [followUp] = getAdvice({ measurementMethod: 'transcutaneous' }).followUps;
+
+    expect(followUp).toMatchObject({ qualifier: 'If the serum value agrees', window: null });
+  });
+
+  test.each([
+    [36.1, 'Serum bilirubin within 12 hours of starting'],
+    [36, 'Serum bilirubin by level and trend'],
+  ])('at 48 h with a start at %d h, it is "%s"', (phototherapyStartAgeHours, title) => {
+    expect(listTitles({ phototherapyStatus: 'active', phototherapyStartAgeHours })).toEqual([
+      title,
     ]);
   });
 
@@ -131,6 +152,12 @@ describe('the note', () => {
 
       expect(cautionLines).toHaveLength(calculation.result.cautionIds.length);
     });
+  });
+
+  test('holds the steps of an emergency', () => {
+    expect(buildNote(createCalculation({ bilirubinValue: 22 }), true)).toMatch(
+      /Emergency steps: .*30 uW\/cm2\/nm.*type and crossmatch/,
+    );
   });
 
   test('holds the inputs, trend, thresholds and advice', () => {

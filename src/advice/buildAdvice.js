@@ -6,7 +6,7 @@ import {
   needsPhototherapy,
 } from '../engine';
 import { cautions, headlines, nextSteps, notices, sections } from '../guideline';
-import { describeFollowUps } from './describeFollowUps';
+import { dependsOnOtherRiskFactors, describeFollowUps } from './describeFollowUps';
 import { describeTrend } from './describeTrend';
 import { fillTemplate } from './fillTemplate';
 
@@ -59,6 +59,7 @@ export function buildAdvice(input, result) {
         isUrgent,
       })),
     followUps: describeFollowUps(facts, { fillText, selectTexts }),
+    followUpFootnote: dependsOnOtherRiskFactors(facts) ? notices.otherRiskFactors : null,
     trend: describeTrend(input, result),
     riskZone: describeRiskZone(input, result),
     steps: selectTexts(nextSteps.steps),

@@ -1,3 +1,4 @@
+import { isEmergency } from '../engine';
 import { editions, notices } from '../guideline';
 import { formatRecordDateTime } from '../utils/formatTimes';
 import { formatAgeInDays, formatGestWeeks } from '../utils/formatValues';
@@ -23,22 +24,21 @@ function listInputLines(inputs, input, formatTimestamp) {
 }
 
 function listThresholdLines(input, result) {
-  const stopLevel = describeStopLevel({ input, thresholds: result });
   return [
     ...listThresholds(result, input.unit).map(
       ({ name, valueText, unitLabel, levelMgdl }) =>
         `${name} threshold: ${valueText} ${unitLabel} (value is ${describeDistance(input, levelMgdl)}).`,
     ),
-    stopLevel && `${stopLevel}.`,
+    describeStopLevel({ input, thresholds: result }),
   ];
 }
 
 function formatFollowUpLine(followUp, inputs, formatTimestamp) {
-  const { qualifier, title, detail, listItems, footnote, window } = followUp;
+  const { qualifier, title, detail, listItems, window } = followUp;
   const clockWindow = describeClockWindow(window, inputs, formatTimestamp);
-  const label = joinParts(['Follow-up', qualifier?.toLowerCase()], ' ');
+  const label = joinParts(['Follow-up', qualifier.toLowerCase()], ' ');
   const heading = joinParts([title, clockWindow && `(${clockWindow})`], ' ');
-  return joinParts([`${label}: ${heading}.`, detail, ...listItems, footnote], ' ');
+  return joinParts([`${label}: ${heading}.`, detail, ...listItems], ' ');
 }
 
 /** Returns the plain-ASCII note for the medical record. */
@@ -53,7 +53,9 @@ export function buildNote({ inputs, input, result, advice }, clock24) {
     riskZone && `Risk zone: ${riskZone.name}. ${riskZone.detail}`,
     `Recommendation: ${advice.headline.title}.`,
     ...advice.followUps.map((followUp) => formatFollowUpLine(followUp, inputs, formatTimestamp)),
+    advice.followUpFootnote,
     ...advice.cautions.map(({ title, detail }) => `Caution: ${title}. ${detail}`),
+    isEmergency(result.recommendation) && joinParts(['Emergency steps:', ...advice.steps], ' '),
     notices.decisionSupport,
   ];
   return convertToAscii(joinParts(lines, '\n'));

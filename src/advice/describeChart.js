@@ -63,5 +63,6 @@ export function describeChartContent(calculation) {
     advice?.riskZone && `Risk zone: ${advice.riskZone.name}`,
   ]
     .filter(Boolean)
-    .join('. ');
+    .map((sentence) => (sentence.endsWith('.') ? sentence : `${sentence}.`))
+    .join(' ');
 }

@@ -1,4 +1,5 @@
 import { getDistanceFromLevel } from '../engine';
+import { notices } from '../guideline';
 import { formatLevel, formatLevelNumber, formatNumber, UNIT_LABELS } from '../utils/formatValues';
 
 const THRESHOLD_KINDS = [
@@ -23,7 +24,8 @@ export function listThresholds(thresholds, unit) {
 export function describeStopLevel({ input, thresholds }) {
   if (thresholds === null || thresholds.stopThresholdMgdl === null) return null;
   const level = formatLevel(thresholds.stopThresholdMgdl, input.unit);
-  return `Stop level: ${level}, for a start at ${input.phototherapyStartAgeHours} h`;
+  const exception = thresholds.isRisingDuringPhototherapy ? ` ${notices.stopLevelAfterRise}` : '';
+  return `Stop level: ${level} in serum, for a start at ${input.phototherapyStartAgeHours} h.${exception}`;
 }
 
 /** For example "1.4 below". */
@@ -35,9 +37,13 @@ export function describeDistance(measurement, levelMgdl) {
 
 /** Compares the value with the threshold that decided the result: "12.1 is 1.3 below 13.4 mg/dL". */
 export function describeDecidingDistance(input, result) {
-  const thresholds = listThresholds(result, input.unit);
-  const { levelMgdl, valueText, unitLabel } =
-    thresholds.find(({ kind }) => kind === result.recommendation) ?? thresholds[0];
-  const distanceText = describeDistance(input, levelMgdl);
-  return `${formatNumber(input.bilirubinValue, input.unit)} is ${distanceText} ${valueText} ${unitLabel}`;
+  const reachedThreshold = listThresholds(result, input.unit).find(
+    ({ kind }) => kind === result.recommendation,
+  );
+  const isAtStopLevel = result.followUpId === 'stopPhototherapyOption';
+  const levelMgdl = isAtStopLevel
+    ? result.stopThresholdMgdl
+    : (reachedThreshold?.levelMgdl ?? result.photoThresholdMgdl);
+  const value = formatNumber(input.bilirubinValue, input.unit);
+  return `${value} is ${describeDistance(input, levelMgdl)} ${formatLevel(levelMgdl, input.unit)}`;
 }

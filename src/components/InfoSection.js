@@ -8,13 +8,13 @@ export function InfoSection({ icon, iconColor, overline, title, detail, children
     <CardSection flexDirection="row" gap="l" {...props}>
       {icon && <Icon name={icon} color={iconColor} />}
       <Box flex={1} gap="xxs">
-        {overline && (
+        {Boolean(overline) && (
           <Text variant="captionStrong" color="onSurfaceVariant">
             {overline}
           </Text>
         )}
         <Text variant="bodyStrong">{title}</Text>
-        {detail ? <Text variant="secondary">{detail}</Text> : null}
+        {Boolean(detail) && <Text variant="secondary">{detail}</Text>}
         {children}
       </Box>
     </CardSection>

@@ -11,7 +11,7 @@ const styles = StyleSheet.create({ container: { flex: 1, justifyContent: 'flex-e
  * A modal bottom sheet, open while mounted. Android's back button calls `onClose`. So does a tap
  * outside, except with `hasForm`, where a stray tap would discard typed text.
  */
-export function Sheet({ icon, title, detail, hasForm = false, onClose, children }) {
+export function Sheet({ icon, title, detail, hasForm = false, onShow, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -22,6 +22,7 @@ export function Sheet({ icon, title, detail, hasForm = false, onClose, children 
       aria-label={title}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -39,6 +40,7 @@ export function Sheet({ icon, title, detail, hasForm = false, onClose, children 
           backgroundColor="surface"
           borderTopLeftRadius="sheet"
           borderTopRightRadius="sheet"
+          collapsable={false}
           onAccessibilityEscape={onClose}
         >
           <ScrollView

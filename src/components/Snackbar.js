@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WrappingRow } from './Row';
@@ -17,6 +17,8 @@ export function Snackbar({ message, onHide }) {
   const bottom = useSafeAreaInsets().bottom + useTheme().spacing.l;
 
   useEffect(() => {
+    // The keypad would cover the message.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(onHide, message.action ? DISPLAY_WITH_ACTION_MS : DISPLAY_MS);
     return () => clearTimeout(timer);

@@ -1,6 +1,6 @@
 import { limits } from '../guideline';
 import { isHomePhototherapyPossible } from './recommendation';
-import { getDistanceFromLevel, isAtOrAboveLevel } from './units';
+import { getDistanceFromLevel, isAtOrAboveLevel, roundHalfUp } from './units';
 
 /** Returns the facts that `when` conditions in the guideline JSON refer to by name. */
 export function collectFacts(input, result, cautionIds) {
@@ -17,6 +17,10 @@ export function collectFacts(input, result, cautionIds) {
     cautionIds,
     hasCaution: cautionIds.length > 0,
     hasStopLevel,
+    treatmentHours:
+      input.phototherapyStartAgeHours === null
+        ? null
+        : roundHalfUp(input.ageHours - input.phototherapyStartAgeHours, 1),
     isAtOrUnderStopLevel:
       hasStopLevel && getDistanceFromLevel(input, result.stopThresholdMgdl) <= 0,
     isHomePhototherapyPossible: isHomePhototherapyPossible(input, result.photoThresholdMgdl),

@@ -30,8 +30,5 @@ export function readAge(inputs, event, now) {
 
   const ageHours = roundHalfUp(reading.value, 1);
   if (ageHours <= limits.maxAgeHours) return { value: ageHours, error: null };
-  return createRefusal({
-    message: notices.ageOutOfRange,
-    advice: notices.ageOutOfRangeAdvice[inputs.edition],
-  });
+  return createRefusal({ message: notices.ageOutOfRange, advice: event.outOfRangeAdvice });
 }

@@ -1,3 +1,4 @@
+import { notices } from '../guideline';
 import { readEntry } from './bilirubinEntry';
 import { getEarlierMeasurementsError } from './earlierMeasurements';
 import { getBirthTimeError, readAge } from './readAge';
@@ -25,7 +26,12 @@ function readPhototherapyStart(inputs, sampleAgeHours, now) {
 export function validateInputs(inputs, now) {
   const age = readAge(
     inputs,
-    { text: inputs.ageText, at: inputs.sampleAt, timeName: 'Sample time' },
+    {
+      text: inputs.ageText,
+      at: inputs.sampleAt,
+      timeName: 'Sample time',
+      outOfRangeAdvice: notices.ageOutOfRangeAdvice[inputs.edition],
+    },
     now,
   );
   const phototherapyStart = readPhototherapyStart(inputs, age.value, now);

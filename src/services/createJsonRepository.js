@@ -17,7 +17,13 @@ export function createJsonRepository({ storage, createId }, key, hasValidShape) 
   const backupKeyPrefix = `${key}.backup.`;
   let corruptText = null;
 
+  async function listBackupKeys() {
+    return (await storage.getAllKeys()).filter((name) => name.startsWith(backupKeyPrefix));
+  }
+
   return {
+    listBackupKeys,
+
     /** Resolves to `{ value, isCorrupt }`. `value` is null when absent or corrupt. */
     async readValue() {
       const text = await storage.getItem(key);
@@ -36,11 +42,7 @@ export function createJsonRepository({ storage, createId }, key, hasValidShape) 
     },
 
     async removeWithBackups() {
-      const allKeys = await storage.getAllKeys();
-      await storage.multiRemove([
-        key,
-        ...allKeys.filter((name) => name.startsWith(backupKeyPrefix)),
-      ]);
+      await storage.multiRemove([key, ...(await listBackupKeys())]);
       corruptText = null;
     },
   };

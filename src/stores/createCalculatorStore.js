@@ -3,56 +3,76 @@ import { createStore } from 'zustand';
 import { createEntry } from '../inputs/bilirubinEntry';
 import { createInitialInputs, hasPatientInputs } from '../inputs/calculatorInputs';
 import { insertMeasurement, recalculateAges } from '../inputs/earlierMeasurements';
+import { createRepeatInputs, withPhototherapyStatus } from '../inputs/repeatValue';
 import { getRecordTime, restoreInputs } from './calculationRecord';
 import { selectCalculation } from './selectCalculation';
 
 export const TYPING_SETTLE_MS = 400;
 const BABY_CONFIRMATION_AFTER_MS = 15 * 60_000;
 
-/** Holds the Calculator's inputs. Results are derived from them by selectCalculation. */
+/**
+ * Holds the Calculator's inputs. Results are derived from them by selectCalculation.
+ *
+ * - `typingField`: the input that was typed in the last TYPING_SETTLE_MS, or null.
+ * - `savedEntry`: `{ id, createdAt }` while the inputs equal those of a History entry.
+ * - `reopenedRecord`: the History entry that the inputs came from, even after an edit.
+ */
 export function createCalculatorStore({ getNow, createId }, getDefaults) {
   let settleTimer;
 
   return createStore((set, get) => {
-    const createPatientState = (inputs) => ({
+    const createEditState = (inputs) => ({
       inputs,
       editedAt: getNow(),
       confirmedAt: getNow(),
-      isTyping: false,
-      // `{ id, createdAt, reopenedRecord }` while the inputs are those of a History entry.
-      savedEntry: null,
+      typingField: null,
     });
 
-    function updateInputs(changes, { isTyping = false } = {}) {
+    const createPatientState = (inputs) => ({
+      ...createEditState(inputs),
+      savedEntry: null,
+      reopenedRecord: null,
+      needsBabyConfirmation: false,
+    });
+
+    function updateInputs(changes, typingField = null) {
       const inputs = { ...get().inputs, ...changes };
-      if (!isEqual(inputs, get().inputs)) set({ ...createPatientState(inputs), isTyping });
+      const savedEntry = isEqual(inputs, get().inputs) ? get().savedEntry : null;
+      set({ ...createEditState(inputs), savedEntry, typingField });
     }
 
-    /** Replaces all inputs, and returns a function that undoes the replacement. */
-    function replacePatient(inputs, savedEntry = null) {
+    /** Replaces the patient, and returns a function that undoes the replacement. */
+    function replacePatient(patientState) {
       const previousState = get();
-      set({ ...createPatientState(inputs), savedEntry, needsBabyConfirmation: false });
-      return () => set({ ...previousState, isTyping: false });
+      set(patientState);
+      return () => {
+        set({ ...previousState, typingField: null });
+        get().requireBabyConfirmationIfIdle();
+      };
     }
 
     return {
       ...createPatientState(createInitialInputs(getDefaults())),
-      needsBabyConfirmation: false,
 
       updateInputs,
 
-      typeInputs(changes) {
-        updateInputs(changes, { isTyping: true });
+      typeInput(name, value) {
+        updateInputs({ [name]: value }, name);
         clearTimeout(settleTimer);
         settleTimer = setTimeout(get().settleTyping, TYPING_SETTLE_MS);
       },
 
       settleTyping() {
-        if (get().isTyping) set({ isTyping: false });
+        if (get().typingField !== null) set({ typingField: null });
       },
 
       updateBilirubinEntry(transform) {
         updateInputs({ bilirubin: transform(get().inputs.bilirubin) });
+      },
+
+      replaceSkinReading() {
+        const { unit } = get().inputs.bilirubin;
+        updateInputs({ bilirubin: createEntry(unit), measurementMethod: 'serum' });
       },
 
       setBirthAt(birthAt) {
@@ -60,10 +80,8 @@ export function createCalculatorStore({ getNow, createId }, getDefaults) {
         updateInputs({ birthAt, earlierMeasurements });
       },
 
-      /** A start belongs to one course of phototherapy, so a status change clears it. */
-      setPhototherapyStatus(phototherapyStatus) {
-        if (phototherapyStatus === get().inputs.phototherapyStatus) return;
-        updateInputs({ phototherapyStatus, phototherapyStartText: '', phototherapyStartAt: null });
+      setPhototherapyStatus(status) {
+        updateInputs(withPhototherapyStatus(get().inputs, status));
       },
 
       addEarlierMeasurement(measurement) {
@@ -78,44 +96,24 @@ export function createCalculatorStore({ getNow, createId }, getDefaults) {
         });
       },
 
-      /**
-       * Moves the current value to the earlier ones, and clears the age and the bilirubin.
-       * `phototherapyStart` is `atSample` or `later` if treatment has begun since, or else null.
-       */
-      repeatValue(phototherapyStart) {
-        const { inputs, input } = selectCalculation(get());
-        const { ageHours, bilirubinValue, unit, measurementMethod } = input;
-        const sampleAt = inputs.ageMode === 'times' ? inputs.sampleAt : null;
-        const measurement = { ageHours, bilirubinValue, unit, measurementMethod, sampleAt };
-        const isStartAtSample = phototherapyStart === 'atSample';
-        const phototherapyChanges = phototherapyStart && {
-          phototherapyStatus: 'active',
-          phototherapyStartText: isStartAtSample ? String(ageHours) : '',
-          phototherapyStartAt: isStartAtSample ? sampleAt : null,
-        };
-        updateInputs({
-          ...phototherapyChanges,
-          ageText: '',
-          sampleAt: null,
-          bilirubin: createEntry(unit),
-          earlierMeasurements: insertMeasurement(inputs.earlierMeasurements, measurement),
-        });
+      repeatValue(phototherapyAnswer) {
+        set(createPatientState(createRepeatInputs(selectCalculation(get()), phototherapyAnswer)));
       },
 
       /** Gives unchanged inputs one identity, so that saving them twice stores one entry. */
       ensureSavedEntry() {
         if (get().savedEntry === null) {
-          set({ savedEntry: { id: createId(), createdAt: getNow(), reopenedRecord: null } });
+          set({ savedEntry: { id: createId(), createdAt: getNow() }, reopenedRecord: null });
         }
         return get().savedEntry;
       },
 
-      startNewBaby: () => replacePatient(createInitialInputs(getDefaults())),
+      startNewBaby: () => replacePatient(createPatientState(createInitialInputs(getDefaults()))),
 
       openRecord: (record) =>
-        replacePatient(restoreInputs(record), {
-          id: record.id,
-          createdAt: getRecordTime(record),
+        replacePatient({
+          ...createPatientState(restoreInputs(record)),
+          savedEntry: { id: record.id, createdAt: getRecordTime(record) },
           reopenedRecord: record,
         }),
 

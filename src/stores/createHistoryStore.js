@@ -35,7 +35,13 @@ export function createHistoryStore(services) {
       if (get().status === 'ready') return;
       try {
         const { value, isCorrupt } = await repository.readValue();
-        set({ records: [...get().records, ...(value ?? [])], status: 'ready', isCorrupt });
+        const hasBackup = (await repository.listBackupKeys()).length > 0;
+        set({
+          records: [...get().records, ...(value ?? [])],
+          status: 'ready',
+          isCorrupt,
+          hasBackup,
+        });
       } catch {
         set({ status: 'unreadable' });
       }
@@ -67,7 +73,13 @@ export function createHistoryStore(services) {
     async function removeAll() {
       try {
         await repository.removeWithBackups();
-        set({ records: [], status: 'ready', isCorrupt: false, hasWriteFailed: false });
+        set({
+          records: [],
+          status: 'ready',
+          isCorrupt: false,
+          hasBackup: false,
+          hasWriteFailed: false,
+        });
         return 'stored';
       } catch {
         return 'failed';
@@ -80,6 +92,7 @@ export function createHistoryStore(services) {
       records: [],
       status: 'loading',
       isCorrupt: false,
+      hasBackup: false,
       hasWriteFailed: false,
 
       /** Reads History if it is not loaded, and writes any change that failed earlier. */

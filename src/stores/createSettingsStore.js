@@ -40,6 +40,7 @@ export function createSettingsStore(services) {
   const serialize = pLimit(1);
   // Changes since launch, which take precedence over stored settings that are read late.
   let userChanges = {};
+  let hasUnwrittenChanges = false;
 
   return createStore((set, get) => {
     async function readAndMerge() {
@@ -54,10 +55,12 @@ export function createSettingsStore(services) {
     }
 
     async function writeSettings() {
+      hasUnwrittenChanges = true;
       await readAndMerge();
       if (get().status !== 'ready') return 'failed';
       try {
         await repository.writeText(JSON.stringify(get().settings));
+        hasUnwrittenChanges = false;
         return 'stored';
       } catch {
         return 'failed';
@@ -69,7 +72,8 @@ export function createSettingsStore(services) {
       status: 'loading',
       isCorrupt: false,
 
-      loadSettings: () => serialize(readAndMerge),
+      /** Reads the settings if they are not loaded, and writes any change that failed earlier. */
+      synchronize: () => serialize(() => (hasUnwrittenChanges ? writeSettings() : readAndMerge())),
 
       /** Applies `changes` at once, and resolves to `stored` or `failed`. */
       updateSettings(changes) {

@@ -11,17 +11,17 @@ function createSettings(storedText) {
 }
 
 test('stored version 1 opens whole', async () => {
-  const { loadSettings, getSettings } = createSettings(STORED_TEXT);
+  const { synchronize, getSettings } = createSettings(STORED_TEXT);
 
-  await loadSettings();
+  await synchronize();
 
   expect(getSettings()).toEqual(storedVersion1.settings);
 });
 
 test('reporting is on by default', async () => {
-  const { loadSettings, getSettings } = createSettings();
+  const { synchronize, getSettings } = createSettings();
 
-  await loadSettings();
+  await synchronize();
 
   expect(getSettings().analyticsOn).toBe(true);
 });
@@ -35,9 +35,9 @@ test('a change never overwrites settings that cannot be read', async () => {
 });
 
 test('after a failed read, a change is merged into the stored settings', async () => {
-  const { storage, loadSettings, updateSettings } = createSettings(STORED_TEXT);
+  const { storage, synchronize, updateSettings } = createSettings(STORED_TEXT);
   storage.unreadableKeys.add('settings');
-  await loadSettings();
+  await synchronize();
   storage.unreadableKeys.clear();
 
   await updateSettings({ clock24: true });
@@ -54,13 +54,24 @@ test('corrupt settings never turn reporting back on', async () => {
 });
 
 test('one invalid field takes its default, and the others are kept', async () => {
-  const { loadSettings, getSettings } = createSettings(
+  const { synchronize, getSettings } = createSettings(
     JSON.stringify({ ...storedVersion1.settings, defaultUnit: 'mmol' }),
   );
 
-  await loadSettings();
+  await synchronize();
 
   expect(getSettings()).toEqual({ ...storedVersion1.settings, defaultUnit: 'mgdl' });
+});
+
+test('an opt-out whose write failed is written by the next synchronization', async () => {
+  const { storage, updateSettings, synchronize } = createSettings();
+  storage.unwritableKeys.add('settings');
+  await updateSettings({ analyticsOn: false });
+  storage.unwritableKeys.clear();
+
+  await synchronize();
+
+  expect(storage.readJson('settings').analyticsOn).toBe(false);
 });
 
 test('a failed write keeps the change in memory', async () => {

@@ -29,7 +29,7 @@ function isReportingAllowed({ status, settings }) {
 function trackShownCalculations(calculatorStore, trackEvent) {
   let hadResult = false;
   calculatorStore.subscribe((state) => {
-    if (state.isTyping) return;
+    if (state.typingField) return;
     const hasResult = selectCalculation(state).stage === 'result';
     if (hasResult && !hadResult) trackEvent('calculationShown');
     hadResult = hasResult;
@@ -60,13 +60,14 @@ export function createStores(services) {
     trackEvent,
 
     async handleLaunch() {
-      await settings.getState().loadSettings();
+      await settings.getState().synchronize();
       trackEvent('appOpened');
       reporter.flush();
     },
 
     handleForeground() {
       calculator.getState().requireBabyConfirmationIfIdle();
+      settings.getState().synchronize();
       history.getState().synchronize();
       reporter.flush();
     },

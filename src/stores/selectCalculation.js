@@ -11,7 +11,7 @@ const NO_RESULT = { thresholds: null, result: null, advice: null };
  * - `thresholds`: only the bilirubin is missing.
  * - `unitQuestion`: the unit is in doubt, so `advice` is withheld.
  * - `result`: `result` and `advice` are set.
- * - `typing`: the stage above would be premature (see deriveWhileTyping).
+ * - `typing`: the stage above would be premature (see isPremature).
  */
 function deriveSettled(inputs, now) {
   const { ageHours, errors, input } = validateInputs(inputs, now);
@@ -34,27 +34,33 @@ function deriveSettled(inputs, now) {
   return { ...base, stage: 'result', thresholds: result, result, advice };
 }
 
-/** Withholds what a half-typed number can wrongly produce: reassurance, a question or an error. */
-function deriveWhileTyping(settled) {
-  const { stage, errors, input, result } = settled;
-  const isPremature =
-    stage === 'unitQuestion' ||
-    result?.recommendation === 'below' ||
-    result?.followUpId === 'stopPhototherapyOption' ||
-    (stage === 'invalid' && Object.values(errors).every(({ isPartial }) => isPartial));
-  if (!isPremature) return settled;
-  const thresholds = settled.thresholds ?? (input && assessThresholds(input));
+/**
+ * True for what a half-typed number can wrongly produce. A partial bilirubin is too low, so only
+ * reassurance waits. A partial age is too young and looks like an emergency, so every result waits.
+ */
+function isPremature({ stage, errors, result }, typingField) {
+  if (stage === 'invalid') return Object.values(errors).every(({ isPartial }) => isPartial);
+  if (stage !== 'result') return stage === 'unitQuestion';
+  return (
+    typingField !== 'bilirubin' ||
+    result.recommendation === 'below' ||
+    result.followUpId === 'stopPhototherapyOption'
+  );
+}
+
+function withholdResult(settled) {
+  const thresholds = settled.thresholds ?? (settled.input && assessThresholds(settled.input));
   return { ...settled, ...NO_RESULT, stage: 'typing', errors: {}, thresholds };
 }
 
 const calculationsByInputs = new WeakMap();
 
 /** Returns the calculation for a calculator store state. It is derived once for each edit. */
-export function selectCalculation({ inputs, editedAt, isTyping }) {
+export function selectCalculation({ inputs, editedAt, typingField }) {
   if (!calculationsByInputs.has(inputs)) {
     const settled = deriveSettled(inputs, editedAt);
-    calculationsByInputs.set(inputs, { settled, whileTyping: deriveWhileTyping(settled) });
+    calculationsByInputs.set(inputs, { settled, withheld: withholdResult(settled) });
   }
-  const { settled, whileTyping } = calculationsByInputs.get(inputs);
-  return isTyping ? whileTyping : settled;
+  const { settled, withheld } = calculationsByInputs.get(inputs);
+  return typingField && isPremature(settled, typingField) ? withheld : settled;
 }

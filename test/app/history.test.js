@@ -112,14 +112,14 @@ describe('Save', () => {
 });
 
 describe('reopening', () => {
-  test('the Calculator says that it shows a saved entry, until it is edited', async () => {
+  test('the Calculator says that it shows a saved entry, also after an edit', async () => {
     await launchApp({ storage: createStorage({ calculations: createSampleHistory(2, NOW) }) });
     await openHistoryEntry(1);
     expect(screen.getByText('Saved entry from today 04:41')).toBeOnTheScreen();
 
     await typeInto('bilirubin', '12');
 
-    expect(screen.queryByText(/Saved entry/)).toBeNull();
+    expect(screen.getByText('Edited copy of the entry from today 04:41')).toBeOnTheScreen();
   });
 
   test('an entry from other tables says that it was recalculated', async () => {

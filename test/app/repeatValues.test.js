@@ -110,6 +110,16 @@ describe('Repeat value', () => {
     expect(screen.getByText('Serum 17.5 mg/dL at 38 h')).toBeOnTheScreen();
   });
 
+  test('after "may stop", phototherapy is not assumed to continue', async () => {
+    await enterStopLevel();
+    await pressButton('Repeat value');
+
+    await pressButton('Yes, it was stopped');
+    await enterRepeat('94', '21.6');
+
+    expect(getHeadline()).toHaveTextContent('Start phototherapy again');
+  });
+
   test('a later start leaves the start age to be entered', async () => {
     await enterBaby({ age: '38', value: '17.5' });
     await pressButton('Repeat value');

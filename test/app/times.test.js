@@ -55,17 +55,17 @@ test('cancelling the picker leaves the field unchanged', async () => {
 
   if (Platform.OS === 'android') {
     const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-    await pressButton('Birth time, not set');
+    await pressButton('Birth time, Not set');
     act(() => openDialog.mock.lastCall[0].onValueChange({}, new Date('2027-01-08T09:41')));
     act(() => openDialog.mock.lastCall[0].onDismiss());
     expect(openDialog.mock.calls.map(([{ mode }]) => mode)).toEqual(['date', 'time']);
     openDialog.mockRestore();
   } else {
-    await pressButton('Birth time, not set');
+    await pressButton('Birth time, Not set');
     await pressButton('Cancel');
   }
 
-  expect(getTimeField('Birth time, not set')).toBeOnTheScreen();
+  expect(getTimeField('Birth time, Not set')).toBeOnTheScreen();
 });
 
 test('the phototherapy start is a time in times mode', async () => {

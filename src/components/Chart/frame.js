@@ -105,5 +105,6 @@ export function projectPoints(frame, points) {
 
 export function createLinePath(coordinates) {
   'worklet';
-  return `M${coordinates.join('L')}`;
+  // The native SVG parsers crash on a lone "M".
+  return coordinates.length === 0 ? '' : `M${coordinates.join('L')}`;
 }

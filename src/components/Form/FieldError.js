@@ -1,8 +1,10 @@
 import { Icon } from '../Icon';
 import { Box, Text } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** Shows `error` (`{ message, advice }`) under its field. Children offer a correction. */
 export function FieldError({ error, children }) {
+  useAnnouncement(error?.message);
   if (!error) return null;
   return (
     <Box gap="m" padding="m" borderRadius="control" backgroundColor="exchangeContainer">

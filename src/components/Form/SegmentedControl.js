@@ -1,9 +1,11 @@
-import { Box, Text, useTheme } from '../theme';
+import { useWindowDimensions } from 'react-native';
+import { Box, sizes, Text, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
 
-/** Chooses one of `options`, each `{ value, label }`. */
-export function SegmentedControl({ label, options, value, onChange, ...props }) {
+/** Chooses one of `options`, each `{ value, label }`. In a row, `size` names its `sizes.control`. */
+export function SegmentedControl({ label, size, options, value, onChange, ...props }) {
   const { shadows } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Box
       role="radiogroup"
@@ -11,6 +13,7 @@ export function SegmentedControl({ label, options, value, onChange, ...props }) 
       flexDirection="row"
       flexWrap="wrap"
       flexGrow={1}
+      flexBasis={size && sizes.control[size] * fontScale}
       maxWidth="100%"
       borderRadius="control"
       backgroundColor="surfaceVariant"

@@ -7,8 +7,19 @@ export const sizes = {
   column: 500,
   sidePanel: 320,
   numberField: 92,
-  timeField: 112,
-  settingControl: 204,
+  // Yoga measures a row of growing children as wide as its parent, which would put each of these
+  // controls on its own line. They therefore state their width at the default text size.
+  control: {
+    edition: 222,
+    ageMode: 196,
+    unit: 114,
+    method: 98,
+    phototherapy: 180,
+    chartRange: 196,
+    setting: 204,
+    time: 126,
+    timeWithNow: 170,
+  },
   thresholdColumn: 86,
   minTextColumn: 130,
   keypadBar: 64,

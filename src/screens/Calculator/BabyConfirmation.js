@@ -6,6 +6,7 @@ import { ScrollColumn } from '../../components/Screen';
 import { Text } from '../../components/theme';
 import { useCalculation, useCalculator, useCalculatorActions } from '../../stores/StoresContext';
 import { useRelativeTimeFormatter } from '../shared/useRelativeTimeFormatter';
+import { SavedEntryBanner, selectIsUneditedEntry } from './SavedEntryBanner';
 import { useStartNewBaby } from './useStartNewBaby';
 
 function selectRecap({ input, inputs }) {
@@ -18,16 +19,18 @@ export function BabyConfirmation() {
   const { confirmSameBaby } = useCalculatorActions();
   const startNewBaby = useStartNewBaby();
   const editedAt = useCalculator((state) => state.editedAt);
+  const isUneditedEntry = useCalculator(selectIsUneditedEntry);
   const recap = useCalculation(selectRecap);
   const formatTimestamp = useRelativeTimeFormatter();
   return (
     <ScrollColumn>
+      <SavedEntryBanner />
       <Card>
         <EmptyState
           icon="child-care"
           tone="question"
           title="Is this the same baby?"
-          detail={`These inputs were entered ${formatTimestamp(editedAt)}.`}
+          detail={`These inputs were ${isUneditedEntry ? 'reopened' : 'entered'} ${formatTimestamp(editedAt)}.`}
         >
           <Text variant="label" textAlign="center" marginTop="m">
             {recap}

@@ -37,6 +37,7 @@ const EditionRow = memo(function EditionRow() {
     <WrappingRow>
       <SegmentedControl
         label="Guideline edition"
+        size="edition"
         options={EDITION_OPTIONS}
         value={useInput('edition')}
         flexGrow={8}
@@ -54,7 +55,7 @@ export function CalculatorBody() {
   const [formFocus] = useState(() =>
     createFormFocus(stores, { onFocusChange: setFocusedField, isMotionReduced }),
   );
-  const reopenedRecord = useCalculator((state) => state.savedEntry?.reopenedRecord ?? null);
+  const reopenedRecord = useCalculator((state) => state.reopenedRecord);
   useResultAnnouncement();
 
   useFocusEffect(useCallback(() => formFocus.closeKeypad, [formFocus]));
@@ -68,7 +69,7 @@ export function CalculatorBody() {
       <KeyboardAwareScrollView
         // Leaves room for the keypad bar and for an error message under the focused field.
         bottomOffset={sizes.keypadBar + sizes.touchTarget}
-        extraKeyboardSpace={sizes.keypadBar}
+        disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ ios: 'interactive' })}
         contentContainerStyle={useScrollPadding()}
@@ -81,6 +82,7 @@ export function CalculatorBody() {
             <InputCard />
           </Box>
           <ResultCard />
+          {focusedField && <Box height={sizes.keypadBar} />}
         </Column>
       </KeyboardAwareScrollView>
       {focusedField && <KeypadBar focusedField={focusedField} />}

@@ -4,14 +4,21 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/theme';
 import { provenance } from '../../guideline';
 import { getRecordTime } from '../../stores/calculationRecord';
-import { useCalculator } from '../../stores/StoresContext';
+import { useCalculator, useHistory } from '../../stores/StoresContext';
 import { useRelativeTimeFormatter } from '../shared/useRelativeTimeFormatter';
+
+export const selectIsUneditedEntry = ({ reopenedRecord, savedEntry }) =>
+  reopenedRecord !== null && savedEntry !== null;
 
 function Banner({ record }) {
   const formatTimestamp = useRelativeTimeFormatter();
+  const isUnedited = useCalculator(selectIsUneditedEntry);
+  const label = useHistory(
+    ({ records }) => records.find((other) => other?.id === record.id)?.label,
+  );
   const parts = [
-    `Saved entry from ${formatTimestamp(getRecordTime(record))}`,
-    record.label,
+    `${isUnedited ? 'Saved entry' : 'Edited copy of the entry'} from ${formatTimestamp(getRecordTime(record))}`,
+    label,
     record.tableVersion !== provenance.tableVersion && 'recalculated with this version’s tables',
   ];
   return (
@@ -27,6 +34,6 @@ function Banner({ record }) {
 }
 
 export function SavedEntryBanner() {
-  const record = useCalculator((state) => state.savedEntry?.reopenedRecord ?? null);
+  const record = useCalculator((state) => state.reopenedRecord);
   return record && <Banner record={record} />;
 }

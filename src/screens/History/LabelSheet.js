@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/Form/FieldError';
 import { FieldLabel } from '../../components/Form/FieldLabel';
@@ -14,6 +14,7 @@ const HISTORY_FULL_ERROR = { message: 'History is full. Delete older entries to 
 export function LabelSheet({ record, onClose }) {
   const setLabel = useHistory((state) => state.setLabel);
   const reportWrite = useWriteFeedback();
+  const fieldRef = useRef(null);
   const [text, setText] = useState(record.label ?? '');
   const [isHistoryFull, setIsHistoryFull] = useState(false);
   const label = text.trim().replace(/\s+/g, ' ');
@@ -32,11 +33,13 @@ export function LabelSheet({ record, onClose }) {
       hasForm
       title="Label this calculation"
       detail="Do not enter names or other identifiers."
+      // autoFocus would run before the sheet's window can take the keyboard on Android.
+      onShow={() => fieldRef.current.focus()}
       onClose={onClose}
     >
       <FieldLabel label="Label" hint={`${characterCount} of ${MAX_LABEL_LENGTH}`} />
       <TextField
-        autoFocus
+        ref={fieldRef}
         label="Label"
         placeholder="For example, Cot 4"
         enterKeyHint="done"

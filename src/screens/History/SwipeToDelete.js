@@ -28,6 +28,12 @@ export function SwipeToDelete({ item, onDelete, children }) {
   // FlashList reuses a deleted row's components for another item, which must start closed.
   useEffect(() => swipeableRef.current?.reset(), [item]);
 
+  function handleOpen() {
+    // An open Swipeable captures taps, and only close() ends that; reset() does not.
+    swipeableRef.current.close();
+    onDelete();
+  }
+
   return (
     <Card>
       <ReanimatedSwipeable
@@ -36,7 +42,7 @@ export function SwipeToDelete({ item, onDelete, children }) {
         rightThreshold={sizes.swipeAction}
         overshootRight={false}
         renderRightActions={renderDeleteAction}
-        onSwipeableOpen={onDelete}
+        onSwipeableOpen={handleOpen}
       >
         <Box backgroundColor="surface">{children}</Box>
       </ReanimatedSwipeable>

@@ -37,7 +37,9 @@ function EmptyHistory() {
 
 export function HistoryScreen() {
   const records = useHistory((state) => state.records);
-  const hasHiddenData = useHistory(({ status, isCorrupt }) => status === 'unreadable' || isCorrupt);
+  const hasHiddenData = useHistory(
+    ({ status, isCorrupt, hasBackup }) => status === 'unreadable' || isCorrupt || hasBackup,
+  );
   const { openRecord, deleteRecord } = useRecordActions();
   const [labeledRecord, setLabeledRecord] = useState(null);
   const [isConfirmingDeleteAll, setIsConfirmingDeleteAll] = useState(false);

@@ -5,21 +5,26 @@ import { Card, CardSection } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Box, Text } from '../../components/theme';
 import { ThresholdColumns } from '../../components/ThresholdColumns';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { readThresholds } from '../../engine';
 import { limits } from '../../guideline';
 import { formatCount } from '../../utils/formatValues';
 
-/** Every curve's value at `hour`, which a tap on the chart or the two buttons change. */
-export function ReadOut({ calculation, hour, onChangeHour }) {
+/** Every curve's value at the baby's age, or at the hour chosen by a tap or the two buttons. */
+export function ReadOut({ calculation, selectedHour, onChangeHour }) {
   const { input, thresholds } = calculation;
+  const hour = selectedHour ?? input.ageHours;
+  const title = `Thresholds at ${formatCount(hour, 'hour')}`;
+  const columns = listThresholds(readThresholds(thresholds, hour), input.unit);
   const otherCurvesText = describeOtherCurves(calculation, hour);
+  const spokenColumns = columns.map(({ name, valueText }) => `${name} ${valueText}`).join(', ');
+  useAnnouncement(selectedHour !== null && `${title}: ${spokenColumns}`);
+
   return (
     <Card testID="read-out">
       <Row paddingLeft="xl" paddingRight="xs" paddingVertical="xs" gap="none">
         <Box flex={1}>
-          <Text aria-live="polite" variant="bodyStrong">
-            Thresholds at {formatCount(hour, 'hour')}
-          </Text>
+          <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">Tap to read any hour. Pinch to zoom.</Text>
         </Box>
         <IconButton
@@ -35,7 +40,7 @@ export function ReadOut({ calculation, hour, onChangeHour }) {
           onPress={() => onChangeHour(Math.floor(hour) + 1)}
         />
       </Row>
-      <ThresholdColumns thresholds={listThresholds(readThresholds(thresholds, hour), input.unit)} />
+      <ThresholdColumns thresholds={columns} />
       {otherCurvesText && (
         <CardSection paddingVertical="m">
           <Text variant="secondary">{otherCurvesText}</Text>

@@ -12,6 +12,7 @@ export function ZoomControls({ presetName, selectPreset, zoomIn, zoomOut }) {
     <WrappingRow justifyContent="center" gap="s">
       <SegmentedControl
         label="Chart range"
+        size="chartRange"
         options={PRESET_OPTIONS}
         value={presetName}
         onChange={selectPreset}

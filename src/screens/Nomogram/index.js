@@ -37,7 +37,7 @@ function ChartTitle({ calculation }) {
 }
 
 function Nomogram({ calculation }) {
-  const { unit, ageHours } = calculation.input;
+  const { unit } = calculation.input;
   const { width, height } = useWindowDimensions();
   const scrollPadding = useScrollPadding();
   const viewportControls = useViewport();
@@ -102,7 +102,7 @@ function Nomogram({ calculation }) {
           )}
           <ReadOut
             calculation={calculation}
-            hour={readOutHour ?? ageHours}
+            selectedHour={readOutHour}
             onChangeHour={setReadOutHour}
           />
           <ZoomControls {...viewportControls} />

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createFrame, getHourAtX, projectHour } from '../../components/Chart/frame';
 import { clampNumber, panViewport, zoomViewport } from '../../components/Chart/viewport';
@@ -9,16 +10,29 @@ import { limits } from '../../guideline';
 const MAX_HOUR = limits.maxAgeHours;
 const SNAP_DISTANCE = chartSizes.snapDistance;
 
+/**
+ * Returns the midpoint of the touches as fractions of the plot. Touch coordinates are always
+ * relative to the view; the origin of a pinch event's focalX and focalY varies by platform.
+ */
+function getTouchCenter(touches, plot) {
+  'worklet';
+  return {
+    x: touches.reduce((sum, { x }) => sum + x, 0) / touches.length / plot.width,
+    y: touches.reduce((sum, { y }) => sum + y, 0) / touches.length / plot.height,
+  };
+}
+
 /** Pinch and drag change `viewport` on the UI thread. A tap reports the hour under it. */
 export function useChartGesture({ plot, viewport, ageHours, onReadOut, onGestureStart }) {
+  const pinchFocus = useSharedValue({ x: 0.5, y: 0.5 });
   return useMemo(() => {
     const pinch = Gesture.Pinch()
       .withTestId('chart-pinch')
       .onStart(() => scheduleOnRN(onGestureStart))
-      .onChange(({ scaleChange, focalX, focalY }) => {
-        viewport.set(
-          zoomViewport(viewport.get(), scaleChange, focalX / plot.width, focalY / plot.height),
-        );
+      .onTouchesMove(({ allTouches }) => pinchFocus.set(getTouchCenter(allTouches, plot)))
+      .onChange(({ scaleChange }) => {
+        const { x, y } = pinchFocus.get();
+        viewport.set(zoomViewport(viewport.get(), scaleChange, x, y));
       });
 
     const pan = Gesture.Pan()
@@ -40,5 +54,5 @@ export function useChartGesture({ plot, viewport, ageHours, onReadOut, onGesture
       });
 
     return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
-  }, [plot, viewport, ageHours, onReadOut, onGestureStart]);
+  }, [plot, viewport, pinchFocus, ageHours, onReadOut, onGestureStart]);
 }

@@ -4,7 +4,7 @@ import { Switch } from '../../components/Form/Switch';
 import { GroupHeading } from '../../components/GroupHeading';
 import { WrappingRow } from '../../components/Row';
 import { Screen, ScrollColumn } from '../../components/Screen';
-import { Box, sizes, Text } from '../../components/theme';
+import { Box, Text } from '../../components/theme';
 import { editions, notices } from '../../guideline';
 import { hasPatientInputs } from '../../inputs/calculatorInputs';
 import { useCalculator, useSettings } from '../../stores/StoresContext';
@@ -51,7 +51,7 @@ export function SettingsScreen() {
                   options={options}
                   value={settings[name]}
                   flexGrow={0}
-                  minWidth={sizes.settingControl}
+                  size="setting"
                   onChange={(value) => changeSetting(name, value)}
                 />
               </WrappingRow>

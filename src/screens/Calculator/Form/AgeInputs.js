@@ -25,14 +25,14 @@ function AgeLabel() {
 }
 
 function AgeHoursField({ hasError }) {
-  const { typeInputs } = useCalculatorActions();
+  const { typeInput } = useCalculatorActions();
   return (
     <HoursField
       {...useFormFocus().fieldProps.age}
       label="Age in hours"
       value={useInput('ageText')}
       hasError={hasError}
-      onChangeText={(ageText) => typeInputs({ ageText })}
+      onChangeText={(ageText) => typeInput('ageText', ageText)}
     />
   );
 }
@@ -77,6 +77,7 @@ export function AgeInputs() {
         {ageMode === 'hours' && <AgeHoursField hasError={Boolean(ageError)} />}
         <SegmentedControl
           label="How to enter the age"
+          size="ageMode"
           options={AGE_MODE_OPTIONS}
           value={ageMode}
           onChange={changeAgeMode}

@@ -20,6 +20,7 @@ export function BilirubinGroup({ field, unit, method, error, onUpdateEntry, onCh
         <NumberFieldFrame>{field}</NumberFieldFrame>
         <SegmentedControl
           label="Unit"
+          size="unit"
           options={UNIT_OPTIONS}
           value={unit}
           onChange={(selectedUnit) =>
@@ -28,6 +29,7 @@ export function BilirubinGroup({ field, unit, method, error, onUpdateEntry, onCh
         />
         <SegmentedControl
           label="Measured in"
+          size="method"
           options={METHOD_OPTIONS}
           value={method}
           onChange={onChangeMethod}

@@ -11,14 +11,14 @@ import { useFormFocus } from '../formFocus';
 import { BilirubinGroup } from './BilirubinGroup';
 
 function BilirubinField({ unit, hasError }) {
-  const { typeInputs } = useCalculatorActions();
+  const { typeInput } = useCalculatorActions();
   return (
     <NumberField
       {...useFormFocus().fieldProps.bilirubin}
       label={`Total bilirubin in ${UNIT_LABELS[unit]}`}
       value={readEntry(useInput('bilirubin')).text}
       hasError={hasError}
-      onChangeText={(text) => typeInputs({ bilirubin: createEntry(unit, text) })}
+      onChangeText={(text) => typeInput('bilirubin', createEntry(unit, text))}
     />
   );
 }

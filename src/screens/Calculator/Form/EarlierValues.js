@@ -16,13 +16,14 @@ function EarlierValueRow({ description, onRemove }) {
   return (
     <Row
       flexGrow={1}
+      justifyContent="space-between"
       maxWidth="100%"
       paddingLeft="l"
       gap="none"
       borderRadius="control"
       backgroundColor="surfaceVariant"
     >
-      <Text variant="label" flexGrow={1} flexShrink={1}>
+      <Text variant="label" flexShrink={1}>
         {description}
       </Text>
       <IconButton

@@ -15,7 +15,7 @@ const STATUS_OPTIONS = [
 ];
 
 function StartInput() {
-  const { updateInputs, typeInputs } = useCalculatorActions();
+  const { updateInputs, typeInput } = useCalculatorActions();
   const { fieldProps } = useFormFocus();
   const isHoursMode = useInput('ageMode') === 'hours';
   const startText = useInput('phototherapyStartText');
@@ -34,7 +34,7 @@ function StartInput() {
             label="Age in hours when phototherapy started"
             value={startText}
             hasError={Boolean(error)}
-            onChangeText={(phototherapyStartText) => typeInputs({ phototherapyStartText })}
+            onChangeText={(text) => typeInput('phototherapyStartText', text)}
           />
         ) : (
           <TimeField
@@ -66,6 +66,7 @@ export function PhototherapyInputs() {
         <Text variant="button">Phototherapy</Text>
         <SegmentedControl
           label="Phototherapy"
+          size="phototherapy"
           options={STATUS_OPTIONS}
           value={status}
           onChange={changeStatus}

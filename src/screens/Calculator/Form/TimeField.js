@@ -1,6 +1,6 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { Box, sizes, Text } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useServices } from '../../../services/ServicesContext';
@@ -14,9 +14,10 @@ import { formatDateTime } from '../../../utils/formatTimes';
 export function TimeField({ label, value, hasError, hasNowButton = false, onChange }) {
   const { DateTimePicker, getNow } = useServices();
   const clock24 = useSetting('clock24');
+  const { fontScale } = useWindowDimensions();
   const showMessage = useShowMessage();
   const [pickerInitialAt, setPickerInitialAt] = useState(null);
-  const valueText = value === null ? 'Choose' : formatDateTime(value, clock24);
+  const valueText = value === null ? 'Not set' : formatDateTime(value, clock24);
   const closePicker = () => setPickerInitialAt(null);
 
   function openPicker() {
@@ -38,6 +39,7 @@ export function TimeField({ label, value, hasError, hasNowButton = false, onChan
     <Box
       flexDirection="row"
       flexGrow={1}
+      flexBasis={sizes.control[hasNowButton ? 'timeWithNow' : 'time'] * fontScale}
       maxWidth="100%"
       overflow="hidden"
       borderRadius="control"
@@ -45,17 +47,17 @@ export function TimeField({ label, value, hasError, hasNowButton = false, onChan
       borderColor={hasError ? 'exchange' : 'outlineStrong'}
     >
       <Touchable
-        aria-label={`${label} time, ${value === null ? 'not set' : valueText}`}
+        aria-label={`${label} time, ${valueText}`}
         flexGrow={1}
         flexShrink={1}
-        minWidth={sizes.timeField}
+
         justifyContent="center"
         paddingLeft="l"
         paddingRight="xs"
         paddingVertical="xs"
         onPress={openPicker}
       >
-        <Text variant="caption">{label}</Text>
+        <Text variant="caption">{label} time</Text>
         <Text variant="button" color={value === null ? 'primary' : 'onSurface'}>
           {valueText}
         </Text>

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { buildNote } from '../../../advice/buildNote';
 import { Button } from '../../../components/Button';
 import { WrappingRow } from '../../../components/Row';
-import { Box, Text } from '../../../components/theme';
-import { needsPhototherapy } from '../../../engine';
+import { Box } from '../../../components/theme';
 import { EARLIER_LIMIT_MESSAGE, isEarlierListFull } from '../../../inputs/earlierMeasurements';
+import { getPhototherapyQuestion } from '../../../inputs/repeatValue';
 import { selectCalculation } from '../../../stores/selectCalculation';
 import {
   useCalculator,
@@ -15,20 +15,7 @@ import {
 import { useCopyText } from '../../shared/useCopyText';
 import { useFormFocus } from '../formFocus';
 import { useSave } from '../useSave';
-
-function PhototherapyQuestion({ onAnswer, onCancel }) {
-  return (
-    <Box gap="m">
-      <Text role="alert" variant="bodyStrong">
-        Was phototherapy started?
-      </Text>
-      <Button label="Yes, at the time of this sample" onPress={() => onAnswer('atSample')} />
-      <Button label="Yes, later" onPress={() => onAnswer('later')} />
-      <Button label="No, not started" onPress={() => onAnswer(null)} />
-      <Button variant="surface" label="Cancel" onPress={onCancel} />
-    </Box>
-  );
-}
+import { PhototherapyQuestion } from './PhototherapyQuestion';
 
 export function Actions() {
   const { calculator, trackEvent } = useStores();
@@ -38,23 +25,23 @@ export function Actions() {
   const copyText = useCopyText();
   const showMessage = useShowMessage();
   // The question belongs to the inputs it was asked about, so any edit closes it.
-  const [questionInputs, setQuestionInputs] = useState(null);
-  const isAsking = useCalculator(({ inputs }) => inputs === questionInputs);
+  const [question, setQuestion] = useState(null);
+  const isAsking = useCalculator(({ inputs }) => inputs === question?.inputs);
 
-  function repeatValue(phototherapyStart) {
-    calculator.getState().repeatValue(phototherapyStart);
+  function repeatValue(phototherapyAnswer) {
+    calculator.getState().repeatValue(phototherapyAnswer);
     trackEvent('valueRepeated');
     scrollToTop();
-    if (phototherapyStart !== 'later') focusField('age');
+    // After a later start, the keypad would cover the empty field for the start.
+    if (phototherapyAnswer !== 'startedLater') focusField('age');
   }
 
   function handleRepeatPress() {
-    const { inputs, result } = selectCalculation(calculator.getState());
-    const mayHaveStarted =
-      needsPhototherapy(result.recommendation) && inputs.phototherapyStatus !== 'active';
-    if (isEarlierListFull(inputs)) showMessage(EARLIER_LIMIT_MESSAGE);
-    else if (mayHaveStarted) setQuestionInputs(inputs);
-    else repeatValue(null);
+    const calculation = selectCalculation(calculator.getState());
+    const questionName = getPhototherapyQuestion(calculation);
+    if (isEarlierListFull(calculation.inputs)) showMessage(EARLIER_LIMIT_MESSAGE);
+    else if (questionName !== null) setQuestion({ questionName, inputs: calculation.inputs });
+    else repeatValue('unchanged');
   }
 
   function copyNote() {
@@ -66,7 +53,11 @@ export function Actions() {
   return (
     <Box paddingHorizontal="xl" paddingVertical="l">
       {isAsking ? (
-        <PhototherapyQuestion onAnswer={repeatValue} onCancel={() => setQuestionInputs(null)} />
+        <PhototherapyQuestion
+          questionName={question.questionName}
+          onAnswer={repeatValue}
+          onCancel={() => setQuestion(null)}
+        />
       ) : (
         <WrappingRow gap="s">
           <Button

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { describeChartTitle } from '../../../advice/describeChart';
-import { SECTION_PROPS } from '../../../components/Card';
+import { IconButton } from '../../../components/Button';
+import { CardSection } from '../../../components/Card';
 import { buildCurveModel } from '../../../components/Chart/buildCurveModel';
 import { Chart } from '../../../components/Chart/Chart';
 import { CurveLayer } from '../../../components/Chart/CurveLayer';
@@ -14,7 +15,6 @@ import {
   getReservedBoxes,
 } from '../../../components/Chart/patientScene';
 import { createViewportAround } from '../../../components/Chart/viewport';
-import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { chartSizes, Text } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
@@ -54,26 +54,29 @@ export function ChartThumbnail() {
   const curves = useCalculation(selectChartCurves);
   const loweredCurvesNote = useCalculation(selectLoweredCurvesNote);
   if (curves === null) return null;
+  const openNomogram = () => navigation.navigate('Nomogram');
   return (
-    <Touchable
-      {...SECTION_PROPS}
-      aria-label="Open nomogram"
-      paddingBottom="none"
-      onPress={() => navigation.navigate('Nomogram')}
-    >
+    <CardSection paddingVertical="none" paddingRight="xs">
       <Row>
         <Text variant="label" flex={1}>
           Nomogram <Text variant="secondary">· {UNIT_LABELS[curves.unit]} by age in hours</Text>
         </Text>
-        <Icon name="open-in-full" size="small" />
+        <IconButton label="Open nomogram" icon="open-in-full" onPress={openNomogram} />
       </Row>
-      {loweredCurvesNote && <Text variant="caption">{loweredCurvesNote}</Text>}
-      <Chart
-        testID="chart-thumbnail"
-        unit={curves.unit}
-        height={chartSizes.thumbnailHeight}
-        renderPlot={(plot) => <ThumbnailPlot plot={plot} curves={curves} />}
-      />
-    </Touchable>
+      {loweredCurvesNote && (
+        <Text variant="caption" marginBottom="xs" marginRight="m">
+          {loweredCurvesNote}
+        </Text>
+      )}
+      {/* Screen readers use the button above, and get the chart in words on its own screen. */}
+      <Touchable aria-hidden tabIndex={-1} marginRight="xs" onPress={openNomogram}>
+        <Chart
+          testID="chart-thumbnail"
+          unit={curves.unit}
+          height={chartSizes.thumbnailHeight}
+          renderPlot={(plot) => <ThumbnailPlot plot={plot} curves={curves} />}
+        />
+      </Touchable>
+    </CardSection>
   );
 }

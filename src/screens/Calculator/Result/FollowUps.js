@@ -1,5 +1,6 @@
 import { describeClockWindow } from '../../../advice/describeFollowUps';
 import { BulletList } from '../../../components/BulletList';
+import { CardSection } from '../../../components/Card';
 import { InfoSection } from '../../../components/InfoSection';
 import { Text } from '../../../components/theme';
 import { useCalculation, useInput } from '../../../stores/StoresContext';
@@ -34,16 +35,21 @@ function selectFollowUps(calculation) {
 export function FollowUps() {
   const followUps = useCalculation(selectFollowUps);
   const hasClockTimes = useInput('ageMode') === 'times';
-  return followUps.map(({ qualifier, title, detail, listItems, footnote, window }, index) => (
+  return followUps.map(({ qualifier, title, detail, listItems, window }, index) => (
     <InfoSection key={index} testID="follow-up" icon="schedule" overline={qualifier} title={title}>
       {hasClockTimes && window && <ClockWindow window={window} />}
       {detail !== '' && <Text variant="secondary">{detail}</Text>}
       {listItems.length > 0 && <BulletList items={listItems} />}
-      {footnote && (
-        <Text variant="caption" marginTop="xs">
-          {footnote}
-        </Text>
-      )}
     </InfoSection>
   ));
+}
+
+export function FollowUpFootnote() {
+  const footnote = useCalculation(({ advice }) => advice?.followUpFootnote ?? null);
+  if (footnote === null) return null;
+  return (
+    <CardSection paddingVertical="m">
+      <Text variant="caption">{footnote}</Text>
+    </CardSection>
+  );
 }

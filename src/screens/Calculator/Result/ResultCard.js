@@ -8,7 +8,7 @@ import { selectStatus } from '../selectStatus';
 import { Actions } from './Actions';
 import { Cautions } from './Cautions';
 import { ChartThumbnail } from './ChartThumbnail';
-import { FollowUps } from './FollowUps';
+import { FollowUpFootnote, FollowUps } from './FollowUps';
 import { Headline, UnitQuestion } from './Headline';
 import { NextSteps, RiskZone, Trend } from './Findings';
 import { References } from './References';
@@ -36,6 +36,7 @@ function Result() {
       <UnitQuestion />
       <Cautions isUrgent />
       <FollowUps />
+      <FollowUpFootnote />
       <Cautions isUrgent={false} />
       <RiskZone />
       <Thresholds />

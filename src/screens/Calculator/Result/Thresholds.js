@@ -32,7 +32,9 @@ export function Thresholds() {
       />
       {stopLevel && (
         <CardSection paddingVertical="m">
-          <Text variant="secondary">{stopLevel}</Text>
+          <Text variant="secondary" color="onSurface">
+            {stopLevel}
+          </Text>
         </CardSection>
       )}
     </>
