@@ -3,7 +3,7 @@ import {
   LAUNCH_OPTIONS,
   PHONE_CONTEXT_OPTIONS,
   PREVIEW_URL,
-  SERVE_PREVIEW_COMMAND,
+  SERVE_PREVIEW_ARGUMENTS,
 } from './e2e/support/browser';
 
 const SCREENSHOT_VIEWPORTS = {
@@ -28,6 +28,6 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'dot',
   use: { ...PHONE_CONTEXT_OPTIONS, launchOptions: LAUNCH_OPTIONS },
-  webServer: { command: SERVE_PREVIEW_COMMAND, url: PREVIEW_URL },
+  webServer: { command: `npx expo ${SERVE_PREVIEW_ARGUMENTS.join(' ')}`, url: PREVIEW_URL },
   projects: [{ name: 'e2e', testMatch: '*.spec.js' }, ...screenshotProjects],
 });

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-export const PREVIEW_PORT = 8417;
+const PREVIEW_PORT = 8417;
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
-export const SERVE_PREVIEW_COMMAND = `npx expo serve dev/dist --port ${PREVIEW_PORT}`;
+export const SERVE_PREVIEW_ARGUMENTS = ['serve', 'dev/dist', '--port', String(PREVIEW_PORT)];
 
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)

@@ -9,8 +9,6 @@ const ACCEPTED_SETTINGS = {
   disclaimerAccepted: true,
 };
 
-const TOUCH_MOVE_COUNT = 12;
-
 /** Operates the app in a Playwright page as a user would, by touch. */
 export function createDriver(page) {
   const getControl = (role, name) => page.getByRole(role, { name, exact: true }).last();
@@ -74,7 +72,7 @@ export function createDriver(page) {
     },
 
     /** Moves one real touch point along each `[from, to]` pair, all at the same time. */
-    async dragTouches(paths) {
+    async dragTouches(paths, moveCount = 12) {
       const session = await page.context().newCDPSession(page);
       const dispatchTouches = (type, fraction) =>
         session.send('Input.dispatchTouchEvent', {
@@ -86,8 +84,8 @@ export function createDriver(page) {
           })),
         });
       await dispatchTouches('touchStart', 0);
-      for (let moveIndex = 1; moveIndex <= TOUCH_MOVE_COUNT; moveIndex += 1) {
-        await dispatchTouches('touchMove', moveIndex / TOUCH_MOVE_COUNT);
+      for (let moveIndex = 1; moveIndex <= moveCount; moveIndex += 1) {
+        await dispatchTouches('touchMove', moveIndex / moveCount);
       }
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
       await session.detach();
