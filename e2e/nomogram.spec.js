@@ -29,7 +29,7 @@ test('a pinch zooms about the fingers, and the ticks follow', async ({ app, page
 
   await pinchAbout(app, markerBefore);
 
-  await expect(getHourTicks(page).filter({ hasText: '54' })).toBeVisible();
+  await expect(getHourTicks(page).filter({ hasText: '60' })).toBeVisible();
   const markerAfter = await getCenter(getMarker(page));
   expect(Math.hypot(markerAfter.x - markerBefore.x, markerAfter.y - markerBefore.y)).toBeLessThan(
     12,

@@ -1,8 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { createContext, useContext } from 'react';
+import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 import { useStore } from 'zustand';
-import { useStoreWithEqualityFn } from 'zustand/traditional';
-import { selectCalculation } from './selectCalculation';
 
 export const StoresContext = createContext(null);
 
@@ -28,8 +27,29 @@ export function useInput(name) {
  * keystroke renders only the components whose content changed.
  */
 export function useCalculation(selector) {
-  const { calculator } = useStores();
-  return useStoreWithEqualityFn(calculator, (state) => selector(selectCalculation(state)), isEqual);
+  const { calculator, getCalculation } = useStores();
+  return useSyncExternalStoreWithSelector(
+    calculator.subscribe,
+    getCalculation,
+    null,
+    selector,
+    isEqual,
+  );
+}
+
+/**
+ * Like useCalculation, but not withheld while typing. It is for parts that reveal no result,
+ * which would otherwise blink at each keystroke.
+ */
+export function useSettledCalculation(selector) {
+  const { calculator, getSettledCalculation } = useStores();
+  return useSyncExternalStoreWithSelector(
+    calculator.subscribe,
+    getSettledCalculation,
+    null,
+    selector,
+    isEqual,
+  );
 }
 
 export function useHistory(selector) {

@@ -5,7 +5,7 @@ import { createInitialInputs, hasPatientInputs } from '../inputs/calculatorInput
 import { insertMeasurement, recalculateAges } from '../inputs/earlierMeasurements';
 import { createRepeatInputs, withPhototherapyStatus } from '../inputs/repeatValue';
 import { getRecordTime, restoreInputs } from './calculationRecord';
-import { selectCalculation } from './selectCalculation';
+import { selectSettledCalculation } from './selectCalculation';
 
 export const TYPING_SETTLE_MS = 400;
 const BABY_CONFIRMATION_AFTER_MS = 15 * 60_000;
@@ -97,7 +97,11 @@ export function createCalculatorStore({ getNow, createId }, getDefaults) {
       },
 
       repeatValue(phototherapyAnswer) {
-        set(createPatientState(createRepeatInputs(selectCalculation(get()), phototherapyAnswer)));
+        set(
+          createPatientState(
+            createRepeatInputs(selectSettledCalculation(get()), phototherapyAnswer),
+          ),
+        );
       },
 
       /** Gives unchanged inputs one identity, so that saving them twice stores one entry. */

@@ -5,7 +5,7 @@ import { createCalculatorStore } from './createCalculatorStore';
 import { createHistoryStore } from './createHistoryStore';
 import { createSettingsStore } from './createSettingsStore';
 import { createSnackbarStore } from './createSnackbarStore';
-import { selectCalculation } from './selectCalculation';
+import { selectCalculation, selectSettledCalculation } from './selectCalculation';
 
 /** Applies a changed default to the Calculator, unless a calculation is in progress. */
 function applyDefaultsOnChange(settingsStore, calculatorStore) {
@@ -58,6 +58,8 @@ export function createStores(services) {
     calculator,
     snackbar: createSnackbarStore(),
     trackEvent,
+    getCalculation: () => selectCalculation(calculator.getState()),
+    getSettledCalculation: () => selectSettledCalculation(calculator.getState()),
 
     async handleLaunch() {
       await settings.getState().synchronize();

@@ -48,19 +48,30 @@ function isPremature({ stage, errors, result }, typingField) {
   );
 }
 
-function withholdResult(settled) {
-  const thresholds = settled.thresholds ?? (settled.input && assessThresholds(settled.input));
-  return { ...settled, ...NO_RESULT, stage: 'typing', errors: {}, thresholds };
+const settledByInputs = new WeakMap();
+const withheldByInputs = new WeakMap();
+
+/** Returns the calculation as it will be once typing settles. It is derived once for each edit. */
+export function selectSettledCalculation({ inputs, editedAt }) {
+  if (!settledByInputs.has(inputs)) settledByInputs.set(inputs, deriveSettled(inputs, editedAt));
+  return settledByInputs.get(inputs);
 }
 
-const calculationsByInputs = new WeakMap();
+/** Returns the calculation to show for a calculator store state. */
+export function selectCalculation(state) {
+  const settled = selectSettledCalculation(state);
+  if (!state.typingField || !isPremature(settled, state.typingField)) return settled;
 
-/** Returns the calculation for a calculator store state. It is derived once for each edit. */
-export function selectCalculation({ inputs, editedAt, typingField }) {
-  if (!calculationsByInputs.has(inputs)) {
-    const settled = deriveSettled(inputs, editedAt);
-    calculationsByInputs.set(inputs, { settled, withheld: withholdResult(settled) });
+  const { inputs, input } = settled;
+  if (!withheldByInputs.has(inputs)) {
+    const thresholds = settled.thresholds ?? (input && assessThresholds(input));
+    withheldByInputs.set(inputs, {
+      ...settled,
+      ...NO_RESULT,
+      stage: 'typing',
+      errors: {},
+      thresholds,
+    });
   }
-  const { settled, withheld } = calculationsByInputs.get(inputs);
-  return typingField && isPremature(settled, typingField) ? withheld : settled;
+  return withheldByInputs.get(inputs);
 }

@@ -1,8 +1,9 @@
 import { createBox, createText, createTheme } from '@shopify/restyle';
 import { darkColors, lightColors } from './colors';
+import { spacing } from './sizes';
 
 export { useTheme } from '@shopify/restyle';
-export { chartSizes, sizes } from './sizes';
+export { chartSizes, sizes, spacing } from './sizes';
 export { tones } from './tones';
 
 // Each weight is its own font family, because Android does not select a weight within a family.
@@ -22,7 +23,7 @@ const createVariant = (fontFamily, fontSize, lineHeight, color = 'onSurface') =>
 export const lightTheme = createTheme({
   isDark: false,
   colors: lightColors,
-  spacing: { none: 0, xxs: 2, xs: 4, s: 6, m: 8, l: 12, xl: 14, xxl: 20, xxxl: 32 },
+  spacing,
   borderRadii: { none: 0, inner: 8, control: 10, card: 14, sheet: 22, round: 999 },
   shadows: { raised: '0 1px 2px rgba(18, 21, 31, 0.12)' },
   opacities: { pressed: 0.6, disabled: 0.4 },

@@ -1,3 +1,5 @@
+export const spacing = { none: 0, xxs: 2, xs: 4, s: 6, m: 8, l: 12, xl: 14, xxl: 20, xxxl: 32 };
+
 export const sizes = {
   border: 1,
   focusBorder: 2,

@@ -2,7 +2,6 @@ import { createContext, useContext } from 'react';
 import { Keyboard } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { sizes } from '../../components/theme';
-import { selectCalculation } from '../../stores/selectCalculation';
 
 // Blur precedes the next field's focus, so the keypad bar waits this long before it hides.
 const BLUR_DELAY_MS = 200;
@@ -22,7 +21,10 @@ export function getNextField(fieldName, { ageText, bilirubin }) {
 }
 
 /** Moves focus among the Calculator's number fields, and scrolls the screen to match. */
-export function createFormFocus({ calculator, snackbar }, { onFocusChange, isMotionReduced }) {
+export function createFormFocus(
+  { calculator, getCalculation, snackbar },
+  { onFocusChange, isMotionReduced },
+) {
   const fields = {};
   let scrollView = null;
   let viewportHeight = 0;
@@ -40,7 +42,7 @@ export function createFormFocus({ calculator, snackbar }, { onFocusChange, isMot
   /** Scrolls only when a tall form has pushed the recommendation off the screen. */
   function revealResult() {
     const y = Math.min(formHeight + sizes.resultSummary - viewportHeight, formHeight);
-    const hasThresholds = selectCalculation(calculator.getState()).thresholds !== null;
+    const hasThresholds = getCalculation().thresholds !== null;
     if (y > 0 && hasThresholds) scrollView?.scrollTo({ y, animated: !isMotionReduced });
   }
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { createRecord } from '../../stores/calculationRecord';
-import { selectCalculation } from '../../stores/selectCalculation';
+import { selectSettledCalculation } from '../../stores/selectCalculation';
 import { useCalculator, useHistory, useStores } from '../../stores/StoresContext';
 import { useWriteFeedback } from '../shared/useWriteFeedback';
 
-const selectHasVisibleResult = (state) =>
-  !state.needsBabyConfirmation && selectCalculation(state).stage === 'result';
+const selectCanSave = (state) =>
+  !state.needsBabyConfirmation && selectSettledCalculation(state).stage === 'result';
 
 export function useSave() {
   const { calculator, history, trackEvent } = useStores();
   const navigation = useNavigation();
   const reportWrite = useWriteFeedback();
-  const canSave = useCalculator(selectHasVisibleResult);
+  const canSave = useCalculator(selectCanSave);
   const savedId = useCalculator((state) => state.savedEntry?.id);
   const isSaved = useHistory(
     ({ records, hasWriteFailed }) =>
@@ -20,7 +20,7 @@ export function useSave() {
 
   function saveCalculation() {
     const state = calculator.getState();
-    const record = createRecord(selectCalculation(state), state.ensureSavedEntry());
+    const record = createRecord(selectSettledCalculation(state), state.ensureSavedEntry());
     if (state.savedEntry === null) trackEvent('calculationSaved');
     reportWrite(history.getState().addRecord(record), 'Saved to History', {
       label: 'View',

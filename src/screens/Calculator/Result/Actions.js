@@ -5,7 +5,7 @@ import { WrappingRow } from '../../../components/Row';
 import { Box } from '../../../components/theme';
 import { EARLIER_LIMIT_MESSAGE, isEarlierListFull } from '../../../inputs/earlierMeasurements';
 import { getPhototherapyQuestion } from '../../../inputs/repeatValue';
-import { selectCalculation } from '../../../stores/selectCalculation';
+
 import {
   useCalculator,
   useSetting,
@@ -18,7 +18,7 @@ import { useSave } from '../useSave';
 import { PhototherapyQuestion } from './PhototherapyQuestion';
 
 export function Actions() {
-  const { calculator, trackEvent } = useStores();
+  const { calculator, getSettledCalculation, trackEvent } = useStores();
   const { canSave: hasResult, isSaved, saveCalculation } = useSave();
   const { focusField, scrollToTop } = useFormFocus();
   const clock24 = useSetting('clock24');
@@ -37,7 +37,7 @@ export function Actions() {
   }
 
   function handleRepeatPress() {
-    const calculation = selectCalculation(calculator.getState());
+    const calculation = getSettledCalculation();
     const questionName = getPhototherapyQuestion(calculation);
     if (isEarlierListFull(calculation.inputs)) showMessage(EARLIER_LIMIT_MESSAGE);
     else if (questionName !== null) setQuestion({ questionName, inputs: calculation.inputs });
@@ -45,7 +45,7 @@ export function Actions() {
   }
 
   function copyNote() {
-    copyText(buildNote(selectCalculation(calculator.getState()), clock24), 'Note copied');
+    copyText(buildNote(getSettledCalculation(), clock24), 'Note copied');
     trackEvent('noteCopied');
   }
 

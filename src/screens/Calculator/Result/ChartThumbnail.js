@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { describeChartTitle } from '../../../advice/describeChart';
 import { IconButton } from '../../../components/Button';
 import { CardSection } from '../../../components/Card';
@@ -23,11 +24,19 @@ import {
   selectChartCurves,
   selectChartMeasurements,
 } from '../../../stores/chartSelectors';
-import { useCalculation, useInput } from '../../../stores/StoresContext';
+import { useCalculation, useInput, useSettledCalculation } from '../../../stores/StoresContext';
 import { UNIT_LABELS } from '../../../utils/formatValues';
 
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });
+
+/** Hiding the markers costs less than unmounting them at each keystroke. */
+function HiddenWhileTyping({ children }) {
+  const isTyping = useCalculation(({ stage }) => stage === 'typing');
+  return <View style={isTyping && styles.hidden}>{children}</View>;
+}
+
 function Measurements({ plot, frame, unit, ageHours }) {
-  const markers = buildMarkers(useCalculation(selectChartMeasurements), unit, ageHours);
+  const markers = buildMarkers(useSettledCalculation(selectChartMeasurements), unit, ageHours);
   return <PatientLayer scene={buildPatientScene(frame, markers)} plot={plot} markers={markers} />;
 }
 
@@ -41,7 +50,9 @@ function ThumbnailPlot({ plot, curves }) {
   return (
     <>
       <CurveLayer scene={scene} plot={plot} model={model} ticks={getTicks(frame)} />
-      <Measurements plot={plot} frame={frame} unit={curves.unit} ageHours={ageHours} />
+      <HiddenWhileTyping>
+        <Measurements plot={plot} frame={frame} unit={curves.unit} ageHours={ageHours} />
+      </HiddenWhileTyping>
     </>
   );
 }

@@ -1,37 +1,15 @@
 import { describeInput } from '../../../advice/describeInputs';
 import { CardSection } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Box, Text, tones } from '../../../components/theme';
+import { Text } from '../../../components/theme';
 import { readEntry } from '../../../inputs/bilirubinEntry';
 import { useCalculation, useCalculatorActions } from '../../../stores/StoresContext';
-import { CalculationText } from '../CalculationText';
 import { UnitAnswers } from '../Form/UnitAnswers';
-import { selectStatus } from '../selectStatus';
+import { StatusBanner } from '../StatusBanner';
 
 const selectRecap = ({ input }) => input && describeInput(input);
 
 export function Headline() {
-  const { title, tone } = useCalculation(selectStatus);
-  const { background, text, icon } = tones[tone];
-  return (
-    <CardSection
-      testID="result-headline"
-      flexDirection="row"
-      gap="m"
-      paddingRight="m"
-      backgroundColor={background}
-    >
-      <Icon name={icon} size="large" color={text} />
-      <Box flex={1} gap="xxs">
-        <Text role="heading" variant="title" color={text}>
-          {title}
-        </Text>
-        <Text variant="secondary" color={text}>
-          <CalculationText select={selectRecap} />
-        </Text>
-      </Box>
-    </CardSection>
-  );
+  return <StatusBanner testID="result-headline" selectDetail={selectRecap} />;
 }
 
 function selectUnitQuestion({ stage, unitQuestion, inputs }) {

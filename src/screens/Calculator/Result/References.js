@@ -4,7 +4,7 @@ import { BulletList } from '../../../components/BulletList';
 import { Disclosure } from '../../../components/Disclosure';
 import { LinkSection } from '../../../components/LinkSection';
 import { Text } from '../../../components/theme';
-import { useCalculation, useInput } from '../../../stores/StoresContext';
+import { useCalculation, useInput, useSettledCalculation } from '../../../stores/StoresContext';
 import { SectionLinks } from '../../shared/SectionLinks';
 import { useEarlierValueSheet } from '../Form/EarlierValueSheet';
 
@@ -24,7 +24,7 @@ function HomePhototherapy() {
 }
 
 function LinkedSections() {
-  return <SectionLinks sections={useCalculation(({ advice }) => advice?.sections ?? [])} />;
+  return <SectionLinks sections={useSettledCalculation(({ advice }) => advice?.sections ?? [])} />;
 }
 
 /** The rows at the end of the card: checklists, earlier values and guideline links. */
