@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { Button } from '../src/components/Button';
 import { Sheet } from '../src/components/Sheet';
@@ -7,7 +7,7 @@ import { sizes, useTheme } from '../src/components/theme';
 /** Stands in for NativeDateTimePicker, which renders nothing in a browser. */
 export function BrowserDateTimePicker({ title, initialAt, onConfirm, onCancel }) {
   const { colors, borderRadii, spacing, textVariants, isDark } = useTheme();
-  const [text, setText] = useState(format(initialAt, "yyyy-MM-dd'T'HH:mm"));
+  const [text, setText] = useState(lightFormat(initialAt, "yyyy-MM-dd'T'HH:mm"));
   const style = {
     height: sizes.largeButton,
     marginBottom: spacing.m,

@@ -152,6 +152,7 @@ export const STATES = {
     'Who can have home phototherapy',
   ),
   'calculator-repeat-question': createBabyState(BABIES.phototherapy, 'Repeat value'),
+  'calculator-stop-question': createBabyState(BABIES['may-stop'], 'Repeat value'),
   'calculator-rapid-rise': { arrange: enterRiseFromSkinReading },
   'calculator-rising': { arrange: enterRiseDuringPhototherapy },
   'calculator-earlier-value-sheet': extendState(

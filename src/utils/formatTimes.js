@@ -1,28 +1,37 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
+// lightFormat has no locale data, which keeps the bundle smaller than format does.
+import { lightFormat } from 'date-fns/lightFormat';
 
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+function formatMonthAndDay(timestamp) {
+  const date = new Date(timestamp);
+  return `${MONTH_NAMES[date.getMonth()]} ${date.getDate()}`;
+}
+
 export function formatTime(timestamp, clock24) {
-  return format(timestamp, clock24 ? 'HH:mm' : 'h:mm a');
+  return lightFormat(timestamp, clock24 ? 'HH:mm' : 'h:mm a');
 }
 
 /** For example "Jan 9, 14:30". */
 export function formatDateTime(timestamp, clock24) {
-  return `${format(timestamp, 'MMM d')}, ${formatTime(timestamp, clock24)}`;
+  return `${formatMonthAndDay(timestamp)}, ${formatTime(timestamp, clock24)}`;
 }
 
 /** For example "2027-01-09 14:30", for text that is read long after it was written. */
 export function formatRecordDateTime(timestamp, clock24) {
-  return `${format(timestamp, 'yyyy-MM-dd')} ${formatTime(timestamp, clock24)}`;
+  return `${lightFormat(timestamp, 'yyyy-MM-dd')} ${formatTime(timestamp, clock24)}`;
 }
 
 /** For example "today", "Jan 9", or "Jan 9, 2026" outside the year of `now`. */
 export function formatRelativeDay(timestamp, now) {
-  const isSameYear = new Date(timestamp).getFullYear() === new Date(now).getFullYear();
+  const year = new Date(timestamp).getFullYear();
+  const yearSuffix = year === new Date(now).getFullYear() ? '' : `, ${year}`;
   return (
     RELATIVE_DAY_NAMES[differenceInCalendarDays(timestamp, now)] ??
-    format(timestamp, isSameYear ? 'MMM d' : 'MMM d, yyyy')
+    formatMonthAndDay(timestamp) + yearSuffix
   );
 }
 
