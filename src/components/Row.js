@@ -1,4 +1,5 @@
-import { Box } from './theme';
+import { useWindowDimensions } from 'react-native';
+import { Box, sizes } from './theme';
 
 export function Row(props) {
   return <Box flexDirection="row" alignItems="center" gap="m" {...props} />;
@@ -7,4 +8,10 @@ export function Row(props) {
 /** A row whose children move to a new line when the screen is narrow or the text is large. */
 export function WrappingRow(props) {
   return <Row flexWrap="wrap" justifyContent="space-between" {...props} />;
+}
+
+/** The text beside a control in a WrappingRow. The control wraps before the text gets too narrow. */
+export function TextColumn(props) {
+  const { fontScale } = useWindowDimensions();
+  return <Box flexGrow={1} flexShrink={1} flexBasis={sizes.minTextColumn * fontScale} {...props} />;
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { WrappingRow } from './Row';
+import { TextColumn, WrappingRow } from './Row';
 import { Column } from './Screen';
 import { sizes, Text, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -40,9 +40,9 @@ export function Snackbar({ message, onHide }) {
           borderRadius="control"
           backgroundColor="inverseSurface"
         >
-          <Text color="onInverseSurface" flex={1} minWidth={sizes.minTextColumn} marginVertical="m">
-            {text}
-          </Text>
+          <TextColumn marginVertical="m">
+            <Text color="onInverseSurface">{text}</Text>
+          </TextColumn>
           {action && (
             <Touchable justifyContent="center" alignItems="flex-end" onPress={handleActionPress}>
               <Text variant="bodyStrong" color="inversePrimary">

@@ -1,11 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import { Box, sizes, Text } from './theme';
 
+const UNIT_BESIDE_PROPS = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' };
 const HIDE_FIRST_DIVIDER = { marginLeft: -sizes.border };
 
 /** Shows thresholds side by side. `renderFooter(threshold)` adds a line under each number. */
 export function ThresholdColumns({ thresholds, renderFooter }) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isUnitBeside = width / fontScale >= sizes.narrowScreen;
   return (
     <Box flexDirection="row" flexWrap="wrap" style={HIDE_FIRST_DIVIDER}>
       {thresholds.map((threshold) => (
@@ -24,10 +26,10 @@ export function ThresholdColumns({ thresholds, renderFooter }) {
           <Text variant="captionStrong" color={threshold.kind} marginTop="xxs">
             {threshold.name}
           </Text>
-          <Text variant="number">
-            {threshold.valueText}
-            <Text variant="caption"> {threshold.unitLabel}</Text>
-          </Text>
+          <Box {...(isUnitBeside && UNIT_BESIDE_PROPS)}>
+            <Text variant="number">{threshold.valueText} </Text>
+            <Text variant="caption">{threshold.unitLabel}</Text>
+          </Box>
           {renderFooter?.(threshold)}
         </Box>
       ))}

@@ -4,6 +4,7 @@ import { getHourAtX, projectHour, projectLevel } from './frame';
 const LABEL = chartSizes.label;
 const CANDIDATE_COUNT = 8;
 const SEGMENT_COUNT = 3;
+
 const SIDE_DIRECTIONS = { above: -1, middle: 0, below: 1 };
 // A line through one segment of a label costs as much as this many covered square points.
 const LINE_CROSSING_COST = 40;
@@ -51,6 +52,17 @@ function createCandidate(frame, points, side, x, { width, height }) {
   return { x, y, rotation, segments };
 }
 
+/** Lays a label level, after the end of a line that stops inside the plot. */
+function createTrailingCandidate(frame, points, side, size) {
+  'worklet';
+  const [endHour, endLevel] = points[points.length - 1];
+  const levelLine = [
+    [endHour, endLevel],
+    [endHour + 1, endLevel],
+  ];
+  return createCandidate(frame, levelLine, side, projectHour(frame, endHour), size);
+}
+
 function getOverlapArea(first, second) {
   'worklet';
   const width =
@@ -87,7 +99,15 @@ function findLabelPosition(frame, { text, points, sides }, occupiedBoxes, lines)
   'worklet';
   const size = estimateTextBox(text, LABEL, frame.fontScale);
   const minX = Math.max(0, projectHour(frame, points[0][0]));
-  const maxX = Math.min(frame.width, projectHour(frame, points[points.length - 1][0])) - size.width;
+  // Room for the longest label is required, so that all zone labels move there together.
+  const trailingRoom = LABEL.maxWidth * frame.fontScale;
+  const endX = projectHour(frame, points[points.length - 1][0]);
+  const maxX = Math.min(frame.width, endX) - size.width;
+  if (endX > 0 && endX + trailingRoom <= frame.width) {
+    const trailingCandidate = createTrailingCandidate(frame, points, sides[0], size);
+    if (getCandidateCost(frame, trailingCandidate, occupiedBoxes, lines) === 0)
+      return trailingCandidate;
+  }
   if (maxX < minX) return null;
 
   let bestCandidate = null;

@@ -27,8 +27,8 @@ export function TextField({
       width: '100%',
       minHeight: sizes.touchTarget,
       paddingVertical: 0,
-      paddingLeft: spacing.l - borderWidth,
-      paddingRight: hasSuffix ? spacing.xxl : spacing.xs,
+      paddingLeft: spacing.m + sizes.focusBorder - borderWidth,
+      paddingRight: hasSuffix ? spacing.xl : spacing.xs,
       borderWidth,
       borderRadius: borderRadii.control,
       borderColor: colors[getBorderColor(hasError, isFocused)],
@@ -83,7 +83,7 @@ export function NumberFieldFrame({ suffix, children }) {
   return (
     <Box width={sizes.numberField * fontScale} justifyContent="center">
       {suffix && (
-        <Box aria-hidden position="absolute" right={0} paddingRight="m">
+        <Box aria-hidden position="absolute" right={0} paddingRight="s">
           <Text variant="secondary">{suffix}</Text>
         </Box>
       )}

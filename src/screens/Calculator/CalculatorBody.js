@@ -43,7 +43,13 @@ const EditionRow = memo(function EditionRow() {
         flexGrow={8}
         onChange={(edition) => updateInputs({ edition })}
       />
-      <Button icon="refresh" label="New baby" flexGrow={1} onPress={handleNewBabyPress} />
+      <Button
+        icon="refresh"
+        label="New baby"
+        paddingHorizontal="m"
+        flexGrow={1}
+        onPress={handleNewBabyPress}
+      />
     </WrappingRow>
   );
 });

@@ -17,7 +17,7 @@ export function CrashScreen({ resetError }) {
         icon="error-outline"
         tone="error"
         title="Something went wrong"
-        detail="Do not rely on the last result. Start again and re-enter this baby’s values. Your saved History is not affected."
+        detail="Do not rely on the last result. Start again and enter this baby’s values once more. Your saved History is not affected."
       />
     </ActionPage>
   );

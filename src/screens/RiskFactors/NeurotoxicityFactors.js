@@ -3,9 +3,9 @@ import { describeRiskEffect } from '../../advice/describeRiskEffect';
 import { Button } from '../../components/Button';
 import { Card, CardSection } from '../../components/Card';
 import { InfoSection } from '../../components/InfoSection';
-import { WrappingRow } from '../../components/Row';
+import { TextColumn, WrappingRow } from '../../components/Row';
 import { Tag } from '../../components/Tag';
-import { Box, sizes, Text } from '../../components/theme';
+import { Text } from '../../components/theme';
 import { notices } from '../../guideline';
 import {
   useCalculation,
@@ -18,10 +18,10 @@ function FactorRow({ factor, isSwitchOn, onUse }) {
   return (
     <CardSection>
       <WrappingRow columnGap="l">
-        <Box flexGrow={1} flexShrink={1} flexBasis={sizes.minTextColumn} gap="xxs">
+        <TextColumn gap="xxs">
           <Text variant="bodyStrong">{factor.title}</Text>
           <Text variant="secondary">{factor.detail}</Text>
-        </Box>
+        </TextColumn>
         {factor.isAlreadyCounted && <Tag label="Already counted" />}
         {!factor.isAlreadyCounted && !isSwitchOn && (
           <Button label="Use this" aria-label={`Use this: ${factor.title}`} onPress={onUse} />

@@ -73,7 +73,7 @@ export function AgeInputs() {
   return (
     <Box gap="xs">
       <AgeLabel />
-      <WrappingRow gap="s">
+      <WrappingRow gap="xs">
         {ageMode === 'hours' && <AgeHoursField hasError={Boolean(ageError)} />}
         <SegmentedControl
           label="How to enter the age"

@@ -16,7 +16,7 @@ export function BilirubinGroup({ field, unit, method, error, onUpdateEntry, onCh
   return (
     <Box gap="xs">
       <FieldLabel label="Total bilirubin" />
-      <WrappingRow gap="s">
+      <WrappingRow gap="xs">
         <NumberFieldFrame>{field}</NumberFieldFrame>
         <SegmentedControl
           label="Unit"

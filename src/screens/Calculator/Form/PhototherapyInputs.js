@@ -1,8 +1,8 @@
 import { CardSection } from '../../../components/Card';
 import { FieldError } from '../../../components/Form/FieldError';
 import { SegmentedControl } from '../../../components/Form/SegmentedControl';
-import { WrappingRow } from '../../../components/Row';
-import { Box, sizes, Text } from '../../../components/theme';
+import { TextColumn, WrappingRow } from '../../../components/Row';
+import { Text } from '../../../components/theme';
 import { useCalculation, useCalculatorActions, useInput } from '../../../stores/StoresContext';
 import { useFormFocus } from '../formFocus';
 import { HoursField } from './HoursField';
@@ -24,10 +24,10 @@ function StartInput() {
   return (
     <>
       <WrappingRow>
-        <Box flexGrow={4} flexBasis={sizes.minTextColumn}>
+        <TextColumn>
           <Text variant="label">{isHoursMode ? 'Age when it started' : 'When it started'}</Text>
           <Text variant="secondary">For the trend and stop level</Text>
-        </Box>
+        </TextColumn>
         {isHoursMode ? (
           <HoursField
             {...fieldProps.phototherapyStart}
