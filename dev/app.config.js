@@ -1,4 +1,4 @@
-const { name, slug, version, orientation, userInterfaceStyle, icon } = require('../app.json').expo;
+const { name, slug, version, orientation, userInterfaceStyle } = require('../app.json').expo;
 
 // Expo Go and the browser ignore the native build settings, so only these are passed on.
 module.exports = {
@@ -7,6 +7,6 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  icon: `../${icon}`,
+
   platforms: ['ios', 'android', 'web'],
 };

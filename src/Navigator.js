@@ -21,7 +21,7 @@ function SnackbarHost() {
 }
 
 export function Navigator() {
-  const { history, trackEvent } = useStores();
+  const { history, snackbar, trackEvent } = useStores();
   const { colors, isDark } = useTheme();
   const isDisclaimerAccepted = useSetting('disclaimerAccepted');
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -37,13 +37,20 @@ export function Navigator() {
     history.getState().synchronize();
   }, [history]);
 
+  function handleScreenFocus(routeName) {
+    // Other screens hand messages back to the Calculator, but an old one would cover their controls.
+    if (routeName === 'Calculator') return;
+    snackbar.getState().hideMessage();
+    trackEvent(`screenOpened.${routeName}`);
+  }
+
   return (
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <Stack.Navigator
         screenOptions={screenOptions}
-        screenListeners={({ route }) => ({ focus: () => trackEvent(`screenOpened.${route.name}`) })}
+        screenListeners={({ route }) => ({ focus: () => handleScreenFocus(route.name) })}
       >
         {isDisclaimerAccepted ? (
           <>

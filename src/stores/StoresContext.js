@@ -22,34 +22,20 @@ export function useInput(name) {
   return useCalculator((state) => state.inputs[name]);
 }
 
-/**
- * Subscribes to part of the derived calculation. The selection is compared by value, so a
- * keystroke renders only the components whose content changed.
- */
-export function useCalculation(selector) {
-  const { calculator, getCalculation } = useStores();
-  return useSyncExternalStoreWithSelector(
-    calculator.subscribe,
-    getCalculation,
-    null,
-    selector,
-    isEqual,
-  );
+/** The selection is compared by value, so a keystroke renders only the content that changed. */
+function useDerivedSelection(getSnapshot, selector) {
+  const { subscribe } = useStores().calculator;
+  return useSyncExternalStoreWithSelector(subscribe, getSnapshot, null, selector, isEqual);
 }
 
-/**
- * Like useCalculation, but not withheld while typing. It is for parts that reveal no result,
- * which would otherwise blink at each keystroke.
- */
+/** Subscribes to part of the calculation that is shown. */
+export function useCalculation(selector) {
+  return useDerivedSelection(useStores().getCalculation, selector);
+}
+
+/** Like useCalculation, but not withheld while typing. Use it only for parts that show no result. */
 export function useSettledCalculation(selector) {
-  const { calculator, getSettledCalculation } = useStores();
-  return useSyncExternalStoreWithSelector(
-    calculator.subscribe,
-    getSettledCalculation,
-    null,
-    selector,
-    isEqual,
-  );
+  return useDerivedSelection(useStores().getSettledCalculation, selector);
 }
 
 export function useHistory(selector) {

@@ -89,6 +89,16 @@ describe('Save', () => {
     );
   });
 
+  test('the confirmation does not follow to another screen', async () => {
+    await launchApp();
+    await enterBaby({ value: '14.6' });
+    await pressButton('Save');
+
+    await pressButton('Open nomogram');
+
+    expect(screen.queryByText('Saved to History')).toBeNull();
+  });
+
   test('a failed write shows a message and keeps the entry in memory', async () => {
     const { storage } = await launchApp();
     storage.unwritableKeys.add('calculations');

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { Box, sizes, Text, useTheme } from '../theme';
-import { Touchable } from '../Touchable';
+import { Box, sizes, useTheme } from '../theme';
+import { RadioOption } from './RadioOption';
 
 /** Large buttons that choose one of `options`, each `{ value, label, spokenLabel }`. */
 export function OptionButtons({ label, options, value, onChange }) {
@@ -19,33 +19,21 @@ export function OptionButtons({ label, options, value, onChange }) {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.spokenLabel}
-            aria-checked={isSelected}
-            flexGrow={1}
+          <RadioOption
+            key={option.label}
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
             flexBasis={sizes.touchTarget * fontScale}
             paddingHorizontal="xxs"
-            onPress={() => onChange(option.value)}
-          >
-            <Box
-              flexGrow={1}
-              justifyContent="center"
-              borderRadius="control"
-              borderWidth={sizes.border}
-              borderColor={isSelected ? 'primary' : 'outline'}
-              backgroundColor={isSelected ? 'primary' : 'surface'}
-            >
-              <Text
-                variant="heading"
-                color={isSelected ? 'onAccent' : 'onSurface'}
-                textAlign="center"
-              >
-                {option.label}
-              </Text>
-            </Box>
-          </Touchable>
+            faceProps={{
+              borderRadius: 'control',
+              borderWidth: sizes.border,
+              borderColor: isSelected ? 'primary' : 'outline',
+              backgroundColor: isSelected ? 'primary' : 'surface',
+            }}
+            textProps={{ variant: 'heading', color: isSelected ? 'onAccent' : 'onSurface' }}
+          />
         );
       })}
     </Box>

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { Box, sizes, Text, useTheme } from '../theme';
-import { Touchable } from '../Touchable';
+import { Box, sizes, useTheme } from '../theme';
+import { RadioOption } from './RadioOption';
 
 /** Chooses one of `options`, each `{ value, label }`. In a row, `size` names its `sizes.control`. */
 export function SegmentedControl({ label, size, options, value, onChange, ...props }) {
@@ -22,33 +22,20 @@ export function SegmentedControl({ label, size, options, value, onChange, ...pro
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={option.label}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            flexGrow={1}
-            maxWidth="100%"
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
             padding="xxs"
-            onPress={() => onChange(option.value)}
-          >
-            <Box
-              flexGrow={1}
-              justifyContent="center"
-              paddingHorizontal="xs"
-              borderRadius="inner"
-              backgroundColor={isSelected ? 'surfaceSelected' : 'transparent'}
-              style={isSelected && { boxShadow: shadows.raised }}
-            >
-              <Text
-                variant="label"
-                color={isSelected ? 'primary' : 'onSurfaceVariant'}
-                textAlign="center"
-              >
-                {option.label}
-              </Text>
-            </Box>
-          </Touchable>
+            faceProps={{
+              paddingHorizontal: 'xs',
+              borderRadius: 'inner',
+              backgroundColor: isSelected ? 'surfaceSelected' : 'transparent',
+              style: isSelected && { boxShadow: shadows.raised },
+            }}
+            textProps={{ variant: 'label', color: isSelected ? 'primary' : 'onSurfaceVariant' }}
+          />
         );
       })}
     </Box>
