@@ -66,7 +66,7 @@ export const pressLink = (name) => pressControl('link', name);
 export const selectOption = (name) => pressControl('radio', name);
 export const toggleSwitch = (name) => pressControl('switch', name);
 
-export const FIELDS = {
+const FIELDS = {
   age: 'Age in hours',
   bilirubin: /^Total bilirubin in/,
   start: 'Age in hours when phototherapy started',

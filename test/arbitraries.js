@@ -5,7 +5,7 @@ export const PROPERTY_OPTIONS = { seed: 20220805, numRuns: 1500 };
 const createTenthsArbitrary = (min, max) => fc.integer({ min, max }).map((tenths) => tenths / 10);
 
 export const mgdlArbitrary = createTenthsArbitrary(1, 400);
-export const umolArbitrary = fc.integer({ min: 2, max: 684 });
+const umolArbitrary = fc.integer({ min: 2, max: 684 });
 const methodArbitrary = fc.constantFrom('serum', 'transcutaneous');
 
 const valueArbitrary = fc.oneof(

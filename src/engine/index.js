@@ -10,7 +10,7 @@ import { validateAssessmentInput, validateInfant } from './validation';
 
 export { calculateAgeHours, MILLISECONDS_PER_HOUR } from './age';
 export { filterMatchingRows, findMatchingRow, matchesCondition } from './conditions';
-export { getTabulatedRange, interpolateCurve, ZONE_CURVES } from './curves';
+export { getTabulatedRange, ZONE_CURVES } from './curves';
 export { isEmergency, needsPhototherapy } from './recommendation';
 export { areRiskZonesApplicable, readPercentiles } from './riskZone';
 export { getStopThreshold, readThresholds } from './thresholds';

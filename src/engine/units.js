@@ -21,7 +21,7 @@ export function offsetLevel(mgdl, offsetMgdl) {
   return (convertToTenths(mgdl) + convertToTenths(offsetMgdl)) / 10;
 }
 
-export function roundForDisplay(value, unit) {
+function roundForDisplay(value, unit) {
   return roundHalfUp(value, UNIT_DECIMAL_COUNTS[unit]);
 }
 
