@@ -45,6 +45,20 @@ test('Done brings the result into view on a small phone', async ({ app, page }) 
   await expect(page.getByTestId('follow-up')).toBeInViewport({ ratio: 1 });
 });
 
+test('Done brings an error about an earlier value into view on a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launchApp();
+  await app.enterBaby({ value: '14.6' });
+  await app.tapButton('Repeat value');
+
+  await app.enterRepeat('40', '15');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('calculating and charting make no network request', async ({ app, page }) => {
   await app.launchApp();
   await app.resultCard.waitFor();

@@ -42,6 +42,8 @@ const CHART_BABIES = {
     value: '235',
   },
   'previous-0h-clipped': { options: [PREVIOUS], age: '0', value: '40' },
+  'current-48h-clipped': { value: '40' },
+  'previous-48h-low-umol': { options: [PREVIOUS, 'μmol/L'], value: '41' },
   'previous-336h-low': { options: [PREVIOUS], age: '336', value: '0.1' },
 };
 

@@ -39,11 +39,14 @@ export function createFormFocus(
     blurTimer = setTimeout(() => onFocusChange(null), BLUR_DELAY_MS);
   }
 
-  /** Scrolls only when a tall form has pushed the recommendation off the screen. */
+  /** Scrolls only when a tall form has pushed the result, or an error at its end, off the screen. */
   function revealResult() {
-    const y = Math.min(formHeight + sizes.resultSummary - viewportHeight, formHeight);
-    const hasThresholds = getCalculation().thresholds !== null;
-    if (y > 0 && hasThresholds) scrollView?.scrollTo({ y, animated: !isMotionReduced });
+    const { thresholds, errors } = getCalculation();
+    const hasErrorAtEnd = Boolean(errors.phototherapyStart ?? errors.earlierMeasurements);
+    if (thresholds === null && !hasErrorAtEnd) return;
+    const extraHeight = hasErrorAtEnd ? sizes.touchTarget : sizes.resultSummary;
+    const y = Math.min(formHeight + extraHeight - viewportHeight, formHeight);
+    if (y > 0) scrollView?.scrollTo({ y, animated: !isMotionReduced });
   }
 
   /** Call this before a field may unmount, because an unmounted field sends no blur event. */

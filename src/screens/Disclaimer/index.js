@@ -34,7 +34,7 @@ export function DisclaimerScreen() {
         <InfoSection
           icon="child-care"
           title="From 35 weeks, up to 14 days old"
-          detail={`Follows the American Academy of Pediatrics guideline. ${reviewStatus}.`}
+          detail={`Follows the American Academy of Pediatrics guideline.${reviewStatus && ` ${reviewStatus}.`}`}
         />
         <InfoSection
           icon="lock"

@@ -42,7 +42,7 @@ function Nomogram({ calculation }) {
   const scrollPadding = useScrollPadding();
   const viewportControls = useViewport();
   const [readOutHour, setReadOutHour] = useState(null);
-  const isLandscape = width > height;
+  const hasSidePanel = width > height && width >= 2 * sizes.sidePanel;
 
   return (
     // This ScrollView yields to the chart's gestures, and scrolls only on a short screen.
@@ -52,17 +52,17 @@ function Nomogram({ calculation }) {
     >
       <Box
         flexGrow={1}
-        flexDirection={isLandscape ? 'row' : 'column'}
+        flexDirection={hasSidePanel ? 'row' : 'column'}
         paddingHorizontal="l"
         gap="m"
       >
-        <Card flexGrow={1} flexShrink={isLandscape ? 1 : 0} flexBasis={isLandscape ? 0 : 'auto'}>
-          {!isLandscape && <ChartTitle calculation={calculation} />}
+        <Card flexGrow={1} flexShrink={hasSidePanel ? 1 : 0} flexBasis={hasSidePanel ? 0 : 'auto'}>
+          {!hasSidePanel && <ChartTitle calculation={calculation} />}
           <Text
             variant="captionStrong"
             color="onSurfaceVariant"
             paddingLeft="xl"
-            marginTop={isLandscape ? 'm' : 'none'}
+            marginTop={hasSidePanel ? 'm' : 'none'}
           >
             {UNIT_LABELS[unit]}
           </Text>
@@ -94,8 +94,8 @@ function Nomogram({ calculation }) {
             </Text>
           </Box>
         </Card>
-        <Box gap="m" width={isLandscape ? sizes.sidePanel : undefined}>
-          {isLandscape && (
+        <Box gap="m" width={hasSidePanel ? sizes.sidePanel : undefined}>
+          {hasSidePanel && (
             <Card>
               <ChartTitle calculation={calculation} />
             </Card>
