@@ -9,6 +9,8 @@ const ACCEPTED_SETTINGS = {
   disclaimerAccepted: true,
 };
 
+const TOUCH_REST_MS = 200;
+
 /** Operates the app in a Playwright page as a user would, by touch. */
 export function createDriver(page) {
   const getControl = (role, name) => page.getByRole(role, { name, exact: true }).last();
@@ -87,6 +89,8 @@ export function createDriver(page) {
       for (let moveIndex = 1; moveIndex <= moveCount; moveIndex += 1) {
         await dispatchTouches('touchMove', moveIndex / moveCount);
       }
+      // Lifting in motion starts a fling, and Chromium then uses the next tap only to stop it.
+      await page.waitForTimeout(TOUCH_REST_MS);
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
       await session.detach();
     },

@@ -29,7 +29,7 @@ const VALUE_NAMES = {
 };
 const OPERATOR_NAMES = { under: 'under', atLeast: 'at least', includes: 'is', excludes: 'is not' };
 
-/** Writes each camel-case name in `text` as words: "serumIn4To8Hours" is "serum in 4 to 8 hours". */
+/** Writes camel-case names as words: "serumIn4To8Hours" is "serum in 4 to 8 hours". */
 export function splitNames(text) {
   return text.replace(/\b[a-z]+[A-Z0-9]\w*/g, (name) =>
     name.replace(/[A-Z]|\d+/g, ' $&').toLowerCase(),

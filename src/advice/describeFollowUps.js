@@ -7,10 +7,7 @@ function listFollowUpIds(facts) {
   if (dependsOnOtherRiskFactors(facts)) {
     return [
       { id: followUpWithRiskFactorsId, qualifier: notices.withOtherRiskFactors },
-      {
-        id: followUpId,
-        qualifier: notices.withoutOtherRiskFactors,
-      },
+      { id: followUpId, qualifier: notices.withoutOtherRiskFactors },
     ];
   }
   const isStoppedUnderThreshold =
@@ -42,7 +39,7 @@ export function describeFollowUps(facts, { fillText, selectTexts }) {
   });
 }
 
-/** True when the 2004 follow-up differs with the other risk factors, which the app does not ask for. */
+/** True when the 2004 follow-up differs with risk factors that the app does not ask for. */
 export function dependsOnOtherRiskFactors({ followUpId, followUpWithRiskFactorsId }) {
   return followUpWithRiskFactorsId !== null && followUpWithRiskFactorsId !== followUpId;
 }

@@ -35,7 +35,7 @@ export function describeDistance(measurement, levelMgdl) {
   return `${formatNumber(Math.abs(distance), measurement.unit)} ${distance < 0 ? 'below' : 'above'}`;
 }
 
-/** Compares the value with the threshold that decided the result: "12.1 is 1.3 below 13.4 mg/dL". */
+/** Compares the value with the level that decided the result: "12.1 is 1.3 below 13.4 mg/dL". */
 export function describeDecidingDistance(input, result) {
   const reachedThreshold = listThresholds(result, input.unit).find(
     ({ kind }) => kind === result.recommendation,

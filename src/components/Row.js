@@ -10,7 +10,7 @@ export function WrappingRow(props) {
   return <Row flexWrap="wrap" justifyContent="space-between" {...props} />;
 }
 
-/** The text beside a control in a WrappingRow. The control wraps before the text gets too narrow. */
+/** The text beside a control in a WrappingRow. The control wraps before the text is cramped. */
 export function TextColumn(props) {
   const { fontScale } = useWindowDimensions();
   return <Box flexGrow={1} flexShrink={1} flexBasis={sizes.minTextColumn * fontScale} {...props} />;

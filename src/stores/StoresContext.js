@@ -33,7 +33,7 @@ export function useCalculation(selector) {
   return useDerivedSelection(useStores().getCalculation, selector);
 }
 
-/** Like useCalculation, but not withheld while typing. Use it only for parts that show no result. */
+/** Like useCalculation, but not withheld while typing. It is for parts that show no result. */
 export function useSettledCalculation(selector) {
   return useDerivedSelection(useStores().getSettledCalculation, selector);
 }

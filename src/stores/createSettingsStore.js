@@ -28,10 +28,11 @@ const isPlainObject = (value) =>
 
 function resolveStoredSettings({ value, isCorrupt }) {
   if (value === null) return isCorrupt ? DAMAGED_FIELD_SETTINGS : DEFAULT_SETTINGS;
-  const validEntries = Object.entries(value).filter(
-    ([name, fieldValue]) => ACCEPTED_VALUES[name]?.includes?.(fieldValue) ?? true,
-  );
-  return { ...DAMAGED_FIELD_SETTINGS, ...Object.fromEntries(validEntries) };
+  const settings = { ...DEFAULT_SETTINGS, ...value };
+  for (const [name, acceptedValues] of Object.entries(ACCEPTED_VALUES)) {
+    if (!acceptedValues.includes(value[name])) settings[name] = DAMAGED_FIELD_SETTINGS[name];
+  }
+  return settings;
 }
 
 /** Holds the settings. `status` is `loading`, `ready` or `unreadable`. */

@@ -127,7 +127,7 @@ function findLabelPosition(frame, { text, points, sides }, occupiedBoxes, lines)
   return bestCandidate;
 }
 
-/** Returns a position by id for each label whose line is visible, clear of `obstacles` if possible. */
+/** Returns a position by id for each visible line's label, clear of `obstacles` if possible. */
 export function placeLabels(frame, { labels, lines }, obstacles) {
   'worklet';
   const thresholdLines = lines.filter(({ width }) => width !== 'thin');

@@ -2,7 +2,10 @@ import { useWindowDimensions } from 'react-native';
 import { Box, sizes, useTheme } from '../theme';
 import { RadioOption } from './RadioOption';
 
-/** Chooses one of `options`, each `{ value, label }`. In a row, `size` names its `sizes.control`. */
+/**
+ * Chooses one of `options`, each `{ value, label }`. Inside a row it needs `size`, a key of
+ * `sizes.control`.
+ */
 export function SegmentedControl({ label, size, options, value, onChange, ...props }) {
   const { shadows } = useTheme();
   const { fontScale } = useWindowDimensions();

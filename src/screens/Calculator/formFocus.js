@@ -29,6 +29,7 @@ export function createFormFocus(
   let scrollView = null;
   let viewportHeight = 0;
   let formHeight = 0;
+  let finishedInputs = null;
   let blurTimer;
 
   const focusField = (fieldName) => fields[fieldName]?.focus();
@@ -60,6 +61,7 @@ export function createFormFocus(
     const keypadClosed = KeyboardController.dismiss();
     closeKeypad();
     await keypadClosed;
+    finishedInputs = calculator.getState().inputs;
     revealResult();
   }
 
@@ -105,6 +107,8 @@ export function createFormFocus(
     },
     onFormLayout({ nativeEvent }) {
       formHeight = nativeEvent.layout.height;
+      // An error that waited for typing to settle makes the form taller only after Done.
+      if (calculator.getState().inputs === finishedInputs) revealResult();
     },
   };
 }

@@ -8,7 +8,6 @@ import {
 } from '../../advice/describeChart';
 import { Card } from '../../components/Card';
 import { Chart } from '../../components/Chart/Chart';
-
 import { Screen, useScrollPadding } from '../../components/Screen';
 import { Box, chartSizes, sizes, Text } from '../../components/theme';
 import { useCalculation } from '../../stores/StoresContext';

@@ -5,7 +5,6 @@ import { WrappingRow } from '../../../components/Row';
 import { Box } from '../../../components/theme';
 import { EARLIER_LIMIT_MESSAGE, isEarlierListFull } from '../../../inputs/earlierMeasurements';
 import { getPhototherapyQuestion } from '../../../inputs/repeatValue';
-
 import {
   useCalculator,
   useSetting,
