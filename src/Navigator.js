@@ -38,7 +38,7 @@ export function Navigator() {
   }, [history]);
 
   function handleScreenFocus(routeName) {
-    // Other screens hand messages back to the Calculator, but an old one would cover their controls.
+    // A message stays visible on returning to the Calculator. Elsewhere it would cover controls.
     if (routeName === 'Calculator') return;
     snackbar.getState().hideMessage();
     trackEvent(`screenOpened.${routeName}`);

@@ -2,12 +2,10 @@ import { isEmergency } from '../engine';
 import { editions, notices } from '../guideline';
 import { formatRecordDateTime } from '../utils/formatTimes';
 import { formatAgeInDays, formatGestWeeks } from '../utils/formatValues';
-import { convertToAscii } from '../utils/text';
+import { convertToAscii, joinParts } from '../utils/text';
 import { describeClockWindow } from './describeFollowUps';
 import { describeMeasurement, describePhototherapy, describeValue } from './describeInputs';
 import { describeDistance, describeStopLevel, listThresholds } from './describeThresholds';
-
-const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
 function listInputLines(inputs, input, formatTimestamp) {
   const earlierTexts = input.earlierMeasurements.map((measurement) =>

@@ -1,6 +1,7 @@
 import { areRiskZonesApplicable, readPercentiles } from '../engine';
 import { editions, notices } from '../guideline';
 import { formatGestWeeks, formatLevel, formatLevelNumber } from '../utils/formatValues';
+import { joinParts } from '../utils/text';
 import { describeMeasurement } from './describeInputs';
 import { describeDistance, describeStopLevel, listThresholds } from './describeThresholds';
 
@@ -24,13 +25,14 @@ export function describeChartStyles({ input }) {
   const hasSkinReading = [...input.earlierMeasurements, input].some(
     ({ measurementMethod }) => measurementMethod === 'transcutaneous',
   );
-  return [
-    notices.chartFirstDay,
-    input.edition === 'previous' && notices.chartHeld,
-    hasSkinReading && 'Circle: serum. Diamond: skin.',
-  ]
-    .filter(Boolean)
-    .join('\n');
+  return joinParts(
+    [
+      notices.chartFirstDay,
+      input.edition === 'previous' && notices.chartHeld,
+      hasSkinReading && 'Circle: serum. Diamond: skin.',
+    ],
+    '\n',
+  );
 }
 
 /** Reads out the stop level or the percentile tracks at `hour`, or null if neither applies. */

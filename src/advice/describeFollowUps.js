@@ -1,5 +1,12 @@
-import { findMatchingRow, isEmergency, matchesCondition, MILLISECONDS_PER_HOUR } from '../engine';
+import {
+  findMatchingRow,
+  isEmergency,
+  matchesCondition,
+  MILLISECONDS_PER_HOUR,
+  needsPhototherapy,
+} from '../engine';
 import { followUpTexts, notices } from '../guideline';
+import { joinParts } from '../utils/text';
 
 function listFollowUpIds(facts) {
   const { followUpId, followUpWithRiskFactorsId, phototherapyStatus, recommendation } = facts;
@@ -11,7 +18,7 @@ function listFollowUpIds(facts) {
     ];
   }
   const isStoppedUnderThreshold =
-    phototherapyStatus === 'stopped' && ['below', 'nearPhoto'].includes(recommendation);
+    phototherapyStatus === 'stopped' && !needsPhototherapy(recommendation);
   const addsReboundCheck =
     followUpId === 'stopPhototherapyOption' ||
     (isStoppedUnderThreshold && followUpId !== 'reboundCheck');
@@ -30,7 +37,7 @@ export function describeFollowUps(facts, { fillText, selectTexts }) {
     const detailTexts = selectTexts(details);
     const hasWindow = window && !isProvisional && matchesCondition(window.when, facts);
     return {
-      qualifier: [isProvisional && notices.ifSerumAgrees, qualifier].filter(Boolean).join(' · '),
+      qualifier: joinParts([isProvisional && notices.ifSerumAgrees, qualifier], ' · '),
       title: fillText(title),
       detail: isList ? '' : detailTexts.join(' '),
       listItems: isList ? detailTexts : [],

@@ -1,6 +1,7 @@
 import { convertMeasurement } from '../engine';
 import { editions } from '../guideline';
 import { formatGestWeeks, formatQuantity, METHOD_LABELS } from '../utils/formatValues';
+import { joinParts } from '../utils/text';
 
 export function describeGestationAndRisk({ gestWeeks, neuroRisk }) {
   return `${formatGestWeeks(gestWeeks)} wk · ${neuroRisk ? 'with' : 'no'} risk factor`;
@@ -27,13 +28,14 @@ export function describeMeasurement(measurement, unit) {
 
 /** The recap of an engine input, which may lack its bilirubin value. */
 export function describeInput(input) {
-  return [
-    input.bilirubinValue !== null && describeValue(input, input.unit),
-    `${input.ageHours} h`,
-    describeGestationAndRisk(input),
-    describePhototherapy(input),
-    input.edition === 'previous' && `${editions.previous.year} edition`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return joinParts(
+    [
+      input.bilirubinValue !== null && describeValue(input, input.unit),
+      `${input.ageHours} h`,
+      describeGestationAndRisk(input),
+      describePhototherapy(input),
+      input.edition === 'previous' && `${editions.previous.year} edition`,
+    ],
+    ' · ',
+  );
 }

@@ -14,7 +14,7 @@ export function ActionPage({ actionLabel, onAction, children }) {
           {children}
         </Column>
       </ScrollView>
-      <Column padding="xl" paddingHorizontal="xl">
+      <Column paddingHorizontal="xl" paddingVertical="xl">
         <Button isLarge variant="filled" label={actionLabel} onPress={onAction} />
       </Column>
     </SafeAreaView>

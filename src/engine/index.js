@@ -8,7 +8,7 @@ import { calculateRiseRate } from './trend';
 import { convertMeasurement, offsetLevel } from './units';
 import { validateAssessmentInput, validateInfant } from './validation';
 
-export { calculateAgeHours, MILLISECONDS_PER_HOUR } from './age';
+export { calculateAgeHours, HOURS_PER_DAY, MILLISECONDS_PER_HOUR } from './age';
 export { filterMatchingRows, findMatchingRow, matchesCondition } from './conditions';
 export { getTabulatedRange, ZONE_CURVES } from './curves';
 export { isEmergency, needsPhototherapy } from './recommendation';

@@ -22,6 +22,10 @@ export function useInput(name) {
   return useCalculator((state) => state.inputs[name]);
 }
 
+export function useUnit() {
+  return useCalculator((state) => state.inputs.bilirubin.unit);
+}
+
 /** The selection is compared by value, so a keystroke renders only the content that changed. */
 function useDerivedSelection(getSnapshot, selector) {
   const { subscribe } = useStores().calculator;

@@ -69,6 +69,11 @@ const FIELDS_WITH_DEFAULTS = [
   'earlierMeasurements',
 ];
 
+/** `records` may hold invalid stored values, such as null. */
+export function findRecord(records, id) {
+  return records.find((record) => record?.id === id);
+}
+
 export function getRecordTime(record) {
   return isIsoTime(record?.createdAt) ? Date.parse(record.createdAt) : null;
 }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { createJsonRepository } from '../services/createJsonRepository';
-import { getRecordTime } from './calculationRecord';
+import { findRecord, getRecordTime } from './calculationRecord';
 
 // Android writes a value over about 2 MB, and then fails every read of it.
 export const MAX_HISTORY_BYTES = 1_800_000;
@@ -9,7 +9,7 @@ export const MAX_HISTORY_BYTES = 1_800_000;
 const countBytes = (text) => new TextEncoder().encode(text).length;
 
 function insertNewestFirst(records, record) {
-  if (records.some((other) => other?.id === record.id)) return records;
+  if (findRecord(records, record.id)) return records;
   const recordTime = getRecordTime(record);
   const index = records.findIndex((other) => (getRecordTime(other) ?? Infinity) <= recordTime);
   return insertAt(records, index === -1 ? records.length : index, record);

@@ -1,10 +1,8 @@
-import { convertBilirubin, roundHalfUp, UNIT_DECIMAL_COUNTS } from '../engine';
+import { convertBilirubin, HOURS_PER_DAY, roundHalfUp, UNIT_DECIMAL_COUNTS } from '../engine';
 import { limits } from '../guideline';
 
 export const UNIT_LABELS = { mgdl: 'mg/dL', umol: 'μmol/L' };
 export const METHOD_LABELS = { serum: 'Serum', transcutaneous: 'Skin' };
-
-const HOURS_PER_DAY = 24;
 
 /** Formats a value that is already in `unit`, at that unit's display precision. */
 export function formatNumber(value, unit) {
@@ -30,8 +28,8 @@ export function formatRate(rate, unit) {
   return `${roundHalfUp(rate, decimalCount).toFixed(decimalCount)} ${UNIT_LABELS[unit]}`;
 }
 
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatAgeInDays(ageHours) {

@@ -8,3 +8,8 @@ export function capitalizeFirstLetter(text) {
 export function convertToAscii(text) {
   return text.replace(/[^\n -~]/g, (character) => ASCII_REPLACEMENTS[character] ?? '?');
 }
+
+/** Joins `parts`, leaving out those that are empty, null or false. */
+export function joinParts(parts, separator) {
+  return parts.filter(Boolean).join(separator);
+}

@@ -99,11 +99,11 @@ function findLabelPosition(frame, { text, points, sides }, occupiedBoxes, lines)
   'worklet';
   const size = estimateTextBox(text, LABEL, frame.fontScale);
   const minX = Math.max(0, projectHour(frame, points[0][0]));
-  // Room for the longest label is required, so that all zone labels move there together.
-  const trailingRoom = LABEL.maxWidth * frame.fontScale;
+  // Requiring the longest label's width makes all zone labels trail their lines together.
+  const trailingWidth = LABEL.maxWidth * frame.fontScale;
   const endX = projectHour(frame, points[points.length - 1][0]);
   const maxX = Math.min(frame.width, endX) - size.width;
-  if (endX > 0 && endX + trailingRoom <= frame.width) {
+  if (endX > 0 && endX + trailingWidth <= frame.width) {
     const trailingCandidate = createTrailingCandidate(frame, points, sides[0], size);
     if (getCandidateCost(frame, trailingCandidate, occupiedBoxes, lines) === 0)
       return trailingCandidate;

@@ -1,8 +1,8 @@
 // The functions marked 'worklet' also run on the UI thread, and may call only other worklets.
+import { HOURS_PER_DAY } from '../../engine';
 import { limits } from '../../guideline';
 
 const MAX_HOUR = limits.maxAgeHours;
-const HOURS_PER_DAY = 24;
 const MIN_SPAN_HOURS = 24;
 // At this span and wider, the whole bilirubin axis is visible. Below it, both axes zoom.
 const FULL_HEIGHT_SPAN_HOURS = 120;

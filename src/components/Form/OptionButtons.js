@@ -26,7 +26,7 @@ export function OptionButtons({ label, options, value, onChange }) {
             onSelect={onChange}
             flexBasis={sizes.touchTarget * fontScale}
             paddingHorizontal="xxs"
-            faceProps={{
+            contentProps={{
               borderRadius: 'control',
               borderWidth: sizes.border,
               borderColor: isSelected ? 'primary' : 'outline',

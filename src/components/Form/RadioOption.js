@@ -1,8 +1,8 @@
 import { Box, Text } from '../theme';
 import { Touchable } from '../Touchable';
 
-/** One option of a radio group. `faceProps` style the visible part of its touch target. */
-export function RadioOption({ option, isSelected, onSelect, faceProps, textProps, ...props }) {
+/** One option of a radio group. `contentProps` style the visible part of its touch target. */
+export function RadioOption({ option, isSelected, onSelect, contentProps, textProps, ...props }) {
   return (
     <Touchable
       role="radio"
@@ -13,7 +13,7 @@ export function RadioOption({ option, isSelected, onSelect, faceProps, textProps
       onPress={() => onSelect(option.value)}
       {...props}
     >
-      <Box flexGrow={1} justifyContent="center" {...faceProps}>
+      <Box flexGrow={1} justifyContent="center" {...contentProps}>
         <Text textAlign="center" {...textProps}>
           {option.label}
         </Text>

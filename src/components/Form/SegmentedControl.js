@@ -31,7 +31,7 @@ export function SegmentedControl({ label, size, options, value, onChange, ...pro
             isSelected={isSelected}
             onSelect={onChange}
             padding="xxs"
-            faceProps={{
+            contentProps={{
               paddingHorizontal: 'xs',
               borderRadius: 'inner',
               backgroundColor: isSelected ? 'surfaceSelected' : 'transparent',

@@ -14,7 +14,7 @@ function selectRecap({ input, inputs }) {
   return inputs.gestWeeks === null ? 'Partly entered' : describeGestationAndRisk(inputs);
 }
 
-/** Stands in for the form and the result until the user says whose inputs these are. */
+/** Replaces the form and the result until the user confirms or clears the inputs. */
 export function BabyConfirmation() {
   const { confirmSameBaby } = useCalculatorActions();
   const startNewBaby = useStartNewBaby();

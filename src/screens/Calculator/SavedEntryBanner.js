@@ -3,8 +3,9 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/theme';
 import { provenance } from '../../guideline';
-import { getRecordTime } from '../../stores/calculationRecord';
+import { findRecord, getRecordTime } from '../../stores/calculationRecord';
 import { useCalculator, useHistory } from '../../stores/StoresContext';
+import { joinParts } from '../../utils/text';
 import { useRelativeTimeFormatter } from '../shared/useRelativeTimeFormatter';
 
 export const selectIsUneditedEntry = ({ reopenedRecord, savedEntry }) =>
@@ -13,9 +14,7 @@ export const selectIsUneditedEntry = ({ reopenedRecord, savedEntry }) =>
 function Banner({ record }) {
   const formatTimestamp = useRelativeTimeFormatter();
   const isUnedited = useCalculator(selectIsUneditedEntry);
-  const label = useHistory(
-    ({ records }) => records.find((other) => other?.id === record.id)?.label,
-  );
+  const label = useHistory(({ records }) => findRecord(records, record.id)?.label);
   const parts = [
     `${isUnedited ? 'Saved entry' : 'Edited copy of the entry'} from ${formatTimestamp(getRecordTime(record))}`,
     label,
@@ -26,7 +25,7 @@ function Banner({ record }) {
       <Row paddingHorizontal="xl" paddingVertical="m">
         <Icon name="bookmark" size="small" color="inversePrimary" />
         <Text variant="label" color="onInverseSurface" flex={1}>
-          {parts.filter(Boolean).join(' · ')}
+          {joinParts(parts, ' · ')}
         </Text>
       </Row>
     </Card>

@@ -18,7 +18,7 @@ function describeMissingInput({ gestWeeks, ageMode }, ageHours) {
   return { title, detail: 'The thresholds appear once the age is known.' };
 }
 
-/** Selects the headline for any stage: the recommendation, or what stands in the way of one. */
+/** Selects the headline for any stage: the recommendation, or the reason that there is none. */
 export function selectStatus({ stage, inputs, ageHours, errors, advice, unitQuestion }) {
   switch (stage) {
     case 'result':

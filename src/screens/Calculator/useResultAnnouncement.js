@@ -9,7 +9,7 @@ function describeForScreenReader({ stage, advice }) {
   return parts.map(({ title }) => title).join('. ');
 }
 
-/** Announces the recommendation  once typing settles, and again when it changes. */
+/** Announces the recommendation once typing settles, and again when it changes. */
 export function useResultAnnouncement() {
   const { calculator } = useStores();
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { createRecord } from '../../stores/calculationRecord';
+import { createRecord, findRecord } from '../../stores/calculationRecord';
 import { selectSettledCalculation } from '../../stores/selectCalculation';
 import { useCalculator, useHistory, useStores } from '../../stores/StoresContext';
 import { useWriteFeedback } from '../shared/useWriteFeedback';
@@ -15,7 +15,7 @@ export function useSave() {
   const savedId = useCalculator((state) => state.savedEntry?.id);
   const isSaved = useHistory(
     ({ records, hasWriteFailed }) =>
-      savedId !== undefined && !hasWriteFailed && records.some((record) => record?.id === savedId),
+      savedId !== undefined && !hasWriteFailed && Boolean(findRecord(records, savedId)),
   );
 
   function saveCalculation() {

@@ -8,7 +8,7 @@ import { Screen, ScrollColumn } from '../../components/Screen';
 import { Box, Text } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { editions, sections } from '../../guideline';
-import { useCalculator, useInput } from '../../stores/StoresContext';
+import { useInput, useUnit } from '../../stores/StoresContext';
 import { EDITION_OPTIONS } from '../shared/options';
 import { useSectionLinks } from '../shared/useSectionLinks';
 
@@ -30,7 +30,7 @@ function SectionRow({ section, unit, onPress }) {
 export function GuidelineSectionsScreen() {
   // Browsing the other edition here leaves the Calculator's edition unchanged.
   const [edition, setEdition] = useState(useInput('edition'));
-  const unit = useCalculator(({ inputs }) => inputs.bilirubin.unit);
+  const unit = useUnit();
   const { openSection, offlineSheet } = useSectionLinks();
   return (
     <Screen title="Guideline">

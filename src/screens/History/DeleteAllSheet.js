@@ -2,6 +2,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useHistory, useShowMessage } from '../../stores/StoresContext';
 import { formatCount } from '../../utils/formatValues';
+import { joinParts } from '../../utils/text';
 
 export function DeleteAllSheet({ recordCount, hasHiddenData, onClose }) {
   const deleteAll = useHistory((state) => state.deleteAll);
@@ -21,7 +22,7 @@ export function DeleteAllSheet({ recordCount, hasHiddenData, onClose }) {
     <Sheet
       icon="delete-outline"
       title="Delete all of History?"
-      detail={`This removes ${deletedData.filter(Boolean).join(' and ')} from this phone. It cannot be undone.`}
+      detail={`This removes ${joinParts(deletedData, ' and ')} from this phone. It cannot be undone.`}
       onClose={onClose}
     >
       <Button isLarge variant="danger" label="Delete everything" onPress={handleDelete} />

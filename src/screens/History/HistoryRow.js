@@ -15,7 +15,7 @@ import { assessRecord, getRecordTime } from '../../stores/calculationRecord';
 import { useSetting } from '../../stores/StoresContext';
 import { formatRelativeDay, formatTime } from '../../utils/formatTimes';
 import { formatNumber, UNIT_LABELS } from '../../utils/formatValues';
-import { capitalizeFirstLetter } from '../../utils/text';
+import { capitalizeFirstLetter, joinParts } from '../../utils/text';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -59,7 +59,7 @@ function RecordSummary({ record, result, onOpen, onLabel, onDelete }) {
           </Text>
           <Tag label={tag} tone={tone} />
         </WrappingRow>
-        <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+        <Text variant="secondary">{joinParts(details, ' · ')}</Text>
       </Touchable>
       <Row paddingLeft="xl" paddingRight="xs" gap="none">
         <Touchable

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPatientInputs } from '../../inputs/calculatorInputs';
+import { findRecord } from '../../stores/calculationRecord';
 import { useStores } from '../../stores/StoresContext';
 import { useWriteFeedback } from '../shared/useWriteFeedback';
 
@@ -11,8 +12,7 @@ export function useRecordActions() {
   function openRecord(record) {
     const { inputs, savedEntry } = calculator.getState();
     const areInputsSaved =
-      savedEntry !== null &&
-      history.getState().records.some((other) => other?.id === savedEntry.id);
+      savedEntry !== null && Boolean(findRecord(history.getState().records, savedEntry.id));
     const undo = calculator.getState().openRecord(record);
     navigation.popTo('Calculator');
 

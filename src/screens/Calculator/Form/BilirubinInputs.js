@@ -2,9 +2,9 @@ import { NumberField } from '../../../components/Form/TextField';
 import { createEntry, readEntry } from '../../../inputs/bilirubinEntry';
 import {
   useCalculation,
-  useCalculator,
   useCalculatorActions,
   useInput,
+  useUnit,
 } from '../../../stores/StoresContext';
 import { UNIT_LABELS } from '../../../utils/formatValues';
 import { useFormFocus } from '../formFocus';
@@ -25,7 +25,7 @@ function BilirubinField({ unit, hasError }) {
 
 export function BilirubinInputs() {
   const { updateInputs, updateBilirubinEntry } = useCalculatorActions();
-  const unit = useCalculator(({ inputs }) => inputs.bilirubin.unit);
+  const unit = useUnit();
   const error = useCalculation(({ errors }) => errors.bilirubin);
   return (
     <BilirubinGroup

@@ -39,24 +39,24 @@ function EarlierValueSheet({ onClose }) {
     bilirubin: createEntry(inputs.bilirubin.unit),
     measurementMethod: 'serum',
   });
-  const [problems, setProblems] = useState({});
+  const [validation, setValidation] = useState({});
   const { unit } = draft.bilirubin;
   const { text, typedValue } = readEntry(draft.bilirubin);
 
   function updateDraft(changes) {
     setDraft({ ...draft, ...changes });
-    setProblems({});
+    setValidation({});
   }
 
   function submitDraft(submittedDraft) {
-    const { measurement, ...found } = validateEarlierDraft(
+    const { measurement, ...draftValidation } = validateEarlierDraft(
       submittedDraft,
       inputs,
       currentAgeHours,
       getNow(),
     );
     setDraft(submittedDraft);
-    setProblems(found);
+    setValidation(draftValidation);
     if (measurement === null) return;
     addEarlierMeasurement(measurement);
     onClose();
@@ -74,7 +74,7 @@ function EarlierValueSheet({ onClose }) {
               hasNextField
               label="Earlier age in hours"
               value={draft.ageText}
-              hasError={Boolean(problems.ageError)}
+              hasError={Boolean(validation.ageError)}
               onChangeText={(ageText) => updateDraft({ ageText })}
               onSubmitEditing={() => bilirubinRef.current.focus()}
             />
@@ -82,12 +82,12 @@ function EarlierValueSheet({ onClose }) {
             <TimeField
               label="Earlier sample"
               value={draft.sampleAt}
-              hasError={Boolean(problems.ageError)}
+              hasError={Boolean(validation.ageError)}
               onChange={(sampleAt) => updateDraft({ sampleAt })}
             />
           )}
         </Row>
-        <FieldError error={problems.ageError} />
+        <FieldError error={validation.ageError} />
       </Box>
       <BilirubinGroup
         field={
@@ -95,18 +95,18 @@ function EarlierValueSheet({ onClose }) {
             ref={bilirubinRef}
             label={`Earlier bilirubin in ${UNIT_LABELS[unit]}`}
             value={text}
-            hasError={Boolean(problems.bilirubinError)}
+            hasError={Boolean(validation.bilirubinError)}
             onChangeText={(typedText) => updateDraft({ bilirubin: createEntry(unit, typedText) })}
             onSubmitEditing={() => submitDraft(draft)}
           />
         }
         unit={unit}
         method={draft.measurementMethod}
-        error={problems.bilirubinError}
+        error={validation.bilirubinError}
         onUpdateEntry={(transform) => updateDraft({ bilirubin: transform(draft.bilirubin) })}
         onChangeMethod={(measurementMethod) => updateDraft({ measurementMethod })}
       />
-      {problems.isUnitInDoubt ? (
+      {validation.isUnitInDoubt ? (
         <Box
           role="alert"
           gap="m"

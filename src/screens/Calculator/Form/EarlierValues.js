@@ -6,9 +6,9 @@ import { Row, WrappingRow } from '../../../components/Row';
 import { Text } from '../../../components/theme';
 import {
   useCalculation,
-  useCalculator,
   useCalculatorActions,
   useInput,
+  useUnit,
 } from '../../../stores/StoresContext';
 import { useEarlierValueSheet } from './EarlierValueSheet';
 
@@ -42,7 +42,7 @@ export function EarlierValues() {
   const { openSheet, sheet } = useEarlierValueSheet();
   const measurements = useInput('earlierMeasurements');
   const isOnPhototherapy = useInput('phototherapyStatus') === 'active';
-  const unit = useCalculator(({ inputs }) => inputs.bilirubin.unit);
+  const unit = useUnit();
   const error = useCalculation(({ errors }) => errors.earlierMeasurements);
   if (measurements.length === 0 && !isOnPhototherapy) return null;
 
