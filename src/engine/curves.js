@@ -44,12 +44,24 @@ export function getTabulatedRange({ points }) {
   return { firstHour: points[0].hour, lastHour: points[points.length - 1].hour };
 }
 
+/** Binary search for the first point at or after `ageTenths`. Returns `points.length` if none. */
+function findNextPointIndex(points, ageTenths) {
+  let low = 0;
+  let high = points.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (points[middle].hour * 10 < ageTenths) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Returns the curve's mg/dL at `ageHours`, rounded to 0.1. Beyond an end, holds the end value. */
 export function interpolateCurve({ points }, ageHours) {
   const ageTenths = convertToTenths(ageHours);
-  const nextIndex = points.findIndex((point) => point.hour * 10 >= ageTenths);
+  const nextIndex = findNextPointIndex(points, ageTenths);
   if (nextIndex === 0) return points[0].mgdl;
-  if (nextIndex === -1) return points[points.length - 1].mgdl;
+  if (nextIndex === points.length) return points[points.length - 1].mgdl;
 
   const before = points[nextIndex - 1];
   const after = points[nextIndex];
