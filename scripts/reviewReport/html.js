@@ -23,3 +23,7 @@ export function renderSection(title, ...parts) {
 export function renderSubsection(title, ...parts) {
   return `<article><h3>${escapeHtml(title)}</h3>\n${parts.join('\n')}</article>`;
 }
+
+export function renderList(items) {
+  return `<ul>${items.map((item) => `<li>${escapeHtml(item)}</li>`).join('')}</ul>`;
+}

@@ -4,7 +4,9 @@ import path from 'node:path';
 import { describeReview, serializeClinicalData } from '../../src/advice/describeReview';
 import { provenance } from '../../src/guideline';
 import { renderCurveSections } from './curveSections';
+import { renderExampleSection } from './exampleSection';
 import { renderParagraph, renderSection, renderTable } from './html';
+import { renderInterfaceSection } from './interfaceSection';
 import openQuestions from './openQuestions.json';
 import { renderRuleSections } from './ruleSections';
 
@@ -56,8 +58,10 @@ export async function renderReport() {
       renderTable(['Part', 'Basis'], openQuestions.evidence),
     ),
     ...renderRuleSections(),
+    renderExampleSection(),
     ...renderCurveSections(),
     renderSignOff(dataChecksum),
+    renderInterfaceSection(),
     '</html>',
   ];
   return parts.join('\n');

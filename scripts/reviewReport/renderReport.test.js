@@ -51,3 +51,16 @@ test('the sign-off block has the checksum that the app verifies', async () => {
 
   expect(report).toMatch(new RegExp(`Sign-off.*${checksum}`, 's'));
 });
+
+test.each([
+  ['an input error', 'Use only one decimal point.'],
+  ['an input error with a value', '[time name] is before birth.'],
+  ['a prompt', 'Is this the same baby?'],
+  ['a storage message', 'History could not be read'],
+])('the appendix has %s from the code', (name, text) => {
+  expect(report.split('<h2>Appendix')[1]).toContain(text);
+});
+
+test('a worked example is the note that the app calculates', () => {
+  expect(report).toContain('Phototherapy threshold: 16.0 mg/dL (value is 1.4 below).');
+});

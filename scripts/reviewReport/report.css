@@ -35,7 +35,8 @@ table {
   border-collapse: collapse;
 }
 tr,
-article:has(.numbers) {
+li,
+article:has(.numbers, .example) {
   break-inside: avoid;
 }
 th,
@@ -74,4 +75,8 @@ th,
 }
 .sign-off td:first-child {
   width: 25%;
+}
+ul {
+  columns: 3;
+  font-size: 9pt;
 }

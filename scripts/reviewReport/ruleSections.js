@@ -8,6 +8,7 @@ import {
   limits,
   nextSteps,
   notices,
+  phrases,
   riskFactors,
   sections,
 } from '../../src/guideline';
@@ -45,11 +46,13 @@ function fillLimits(text) {
   );
 }
 
+/** Writes each calculated value, such as `{stopLevel}`, as "[stop level]". */
+function bracketPlaceholders(template) {
+  return template.replace(/\{(\w+)\}/g, (placeholder, name) => `[${splitNames(name)}]`);
+}
+
 function formatSentence(template) {
-  return fillTemplate(
-    template.replace(/\{(stop\w+)\}/g, (match, name) => `[${splitNames(name)}]`),
-    'mgdl',
-  );
+  return fillTemplate(bracketPlaceholders(template), 'mgdl');
 }
 
 function listSentences(rows) {
@@ -176,6 +179,13 @@ export function renderRuleSections() {
           title,
           detail,
         ]),
+      ),
+    ),
+    renderSection(
+      'Phrases around a result',
+      renderTable(
+        ['Name', 'The app says'],
+        listLeaves(phrases).map(([name, phrase]) => [name, bracketPlaceholders(phrase)]),
       ),
     ),
     renderSection(

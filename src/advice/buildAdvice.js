@@ -5,7 +5,7 @@ import {
   matchesCondition,
   needsPhototherapy,
 } from '../engine';
-import { cautions, headlines, nextSteps, notices, sections } from '../guideline';
+import { cautions, headlines, nextSteps, notices, phrases, sections } from '../guideline';
 import { dependsOnOtherRiskFactors, describeFollowUps } from './describeFollowUps';
 import { describeTrend } from './describeTrend';
 import { fillTemplate } from './fillTemplate';
@@ -20,7 +20,7 @@ function describeRiskZone({ edition, phototherapyStatus }, { riskZone, recommend
   if (riskZone === null) {
     const detail =
       phototherapyStatus === 'none' ? notices.noRiskZoneByAge : notices.noRiskZoneByPhototherapy;
-    return { name: 'None', detail };
+    return { name: phrases.riskZone.none, detail };
   }
   const outranked = needsPhototherapy(recommendation) ? ` ${notices.riskZoneOutranked}` : '';
   return {

@@ -1,31 +1,44 @@
 import { isEmergency } from '../engine';
-import { editions, notices } from '../guideline';
+import { editions, notices, phrases } from '../guideline';
 import { formatRecordDateTime } from '../utils/formatTimes';
-import { formatAgeInDays, formatGestWeeks } from '../utils/formatValues';
-import { convertToAscii, joinParts } from '../utils/text';
+import { formatAgeInDays, formatGestWeeks, formatLevel } from '../utils/formatValues';
+import { convertToAscii, fillPhrase, joinParts } from '../utils/text';
 import { describeClockWindow } from './describeFollowUps';
 import { describeMeasurement, describePhototherapy, describeValue } from './describeInputs';
 import { describeDistance, describeStopLevel, listThresholds } from './describeThresholds';
 
+const { note } = phrases;
+
 function listInputLines(inputs, input, formatTimestamp) {
-  const earlierTexts = input.earlierMeasurements.map((measurement) =>
-    describeMeasurement(measurement, input.unit),
+  const { ageHours, gestWeeks, neuroRisk, unit } = input;
+  const earlierTexts = input.earlierMeasurements.map((earlier) =>
+    describeMeasurement(earlier, unit),
   );
   return [
-    `Gestation: ${formatGestWeeks(input.gestWeeks)} wk. Neurotoxicity risk factor: ${input.neuroRisk ? 'yes' : 'no'}.`,
+    fillPhrase(neuroRisk ? note.withRisk : note.withoutRisk, { weeks: formatGestWeeks(gestWeeks) }),
     inputs.ageMode === 'times' &&
-      `Born ${formatTimestamp(inputs.birthAt)}; sampled ${formatTimestamp(inputs.sampleAt)}.`,
-    `Age: ${input.ageHours} h (${formatAgeInDays(input.ageHours)}); ${describePhototherapy(input) ?? 'never had phototherapy'}.`,
-    `Total bilirubin: ${describeValue(input, input.unit)}.`,
-    earlierTexts.length > 0 && `Earlier: ${earlierTexts.join('; ')}.`,
+      fillPhrase(note.times, {
+        birthTime: formatTimestamp(inputs.birthAt),
+        sampleTime: formatTimestamp(inputs.sampleAt),
+      }),
+    fillPhrase(note.age, {
+      ageHours,
+      ageInDays: formatAgeInDays(ageHours),
+      phototherapy: describePhototherapy(input) ?? note.noPhototherapy,
+    }),
+    fillPhrase(note.value, { value: describeValue(input, unit) }),
+    earlierTexts.length > 0 && fillPhrase(note.earlier, { measurements: earlierTexts.join('; ') }),
   ];
 }
 
 function listThresholdLines(input, result) {
   return [
-    ...listThresholds(result, input.unit).map(
-      ({ name, valueText, unitLabel, levelMgdl }) =>
-        `${name} threshold: ${valueText} ${unitLabel} (value is ${describeDistance(input, levelMgdl)}).`,
+    ...listThresholds(result, input.unit).map(({ name, levelMgdl }) =>
+      fillPhrase(note.threshold, {
+        name,
+        level: formatLevel(levelMgdl, input.unit),
+        distance: describeDistance(input, levelMgdl),
+      }),
     ),
     describeStopLevel({ input, thresholds: result }),
   ];
@@ -34,7 +47,7 @@ function listThresholdLines(input, result) {
 function formatFollowUpLine(followUp, inputs, formatTimestamp) {
   const { qualifier, title, detail, listItems, window } = followUp;
   const clockWindow = describeClockWindow(window, inputs, formatTimestamp);
-  const label = joinParts(['Follow-up', qualifier.toLowerCase()], ' ');
+  const label = joinParts([note.followUp, qualifier.toLowerCase()], ' ');
   const heading = joinParts([title, clockWindow && `(${clockWindow})`], ' ');
   return joinParts([`${label}: ${heading}.`, detail, ...listItems], ' ');
 }
@@ -44,16 +57,16 @@ export function buildNote({ inputs, input, result, advice }, clock24) {
   const formatTimestamp = (timestamp) => formatRecordDateTime(timestamp, clock24);
   const { trend, riskZone } = advice;
   const lines = [
-    `Bilimark: ${editions[input.edition].title}`,
+    fillPhrase(note.title, { edition: editions[input.edition].title }),
     ...listInputLines(inputs, input, formatTimestamp),
-    trend && `Trend: ${trend.title}. ${trend.detail}`,
+    trend && fillPhrase(note.trend, trend),
     ...listThresholdLines(input, result),
-    riskZone && `Risk zone: ${riskZone.name}. ${riskZone.detail}`,
-    `Recommendation: ${advice.headline.title}.`,
+    riskZone && fillPhrase(note.riskZone, riskZone),
+    fillPhrase(note.recommendation, advice.headline),
     ...advice.followUps.map((followUp) => formatFollowUpLine(followUp, inputs, formatTimestamp)),
     advice.followUpFootnote,
-    ...advice.cautions.map(({ title, detail }) => `Caution: ${title}. ${detail}`),
-    isEmergency(result.recommendation) && joinParts(['Emergency steps:', ...advice.steps], ' '),
+    ...advice.cautions.map((caution) => fillPhrase(note.caution, caution)),
+    isEmergency(result.recommendation) && joinParts([note.emergencySteps, ...advice.steps], ' '),
     notices.decisionSupport,
   ];
   return convertToAscii(joinParts(lines, '\n'));

@@ -1,17 +1,19 @@
 import { areRiskZonesApplicable, readPercentiles } from '../engine';
-import { editions, notices } from '../guideline';
+import { editions, notices, phrases } from '../guideline';
 import { formatGestWeeks, formatLevel, formatLevelNumber } from '../utils/formatValues';
-import { joinParts } from '../utils/text';
+import { fillPhrase, joinParts } from '../utils/text';
 import { describeMeasurement } from './describeInputs';
 import { describeDistance, describeStopLevel, listThresholds } from './describeThresholds';
 
+const { chart, spokenChart } = phrases;
+
 export function describeChartTitle({ input, thresholds }) {
-  const riskText = `${input.neuroRisk ? 'with a' : 'no'} neurotoxicity risk factor`;
+  const groupPhrase = input.neuroRisk ? chart.groupWithRisk : chart.groupWithoutRisk;
   return {
     group:
       input.edition === 'previous'
         ? notices.riskGroupNames[thresholds.photoCurve.group]
-        : `${formatGestWeeks(input.gestWeeks)} weeks, ${riskText}`,
+        : fillPhrase(groupPhrase, { weeks: formatGestWeeks(input.gestWeeks) }),
     edition: editions[input.edition].title,
     loweredCurvesNote:
       input.edition === 'current' && thresholds.isRisingDuringPhototherapy
@@ -29,7 +31,7 @@ export function describeChartStyles({ input }) {
     [
       notices.chartFirstDay,
       input.edition === 'previous' && notices.chartHeld,
-      hasSkinReading && 'Circle: serum. Diamond: skin.',
+      hasSkinReading && chart.markerShapes,
     ],
     '\n',
   );
@@ -44,25 +46,29 @@ export function describeOtherCurves({ input, thresholds }, hour) {
   const [p40, p75, p95] = Object.values(percentiles).map((mgdl) =>
     formatLevelNumber(mgdl, input.unit),
   );
-  return `Percentiles: 40th ${p40} · 75th ${p75} · 95th ${p95}`;
+  return fillPhrase(chart.percentiles, { p40, p75, p95 });
 }
 
 /** The chart's content in words, for screen readers. */
 export function describeChartContent(calculation) {
   const { input, thresholds, advice } = calculation;
   const { unit } = input;
-  const { group, edition } = describeChartTitle(calculation);
+
   const describeThreshold = ({ name, levelMgdl }) => {
-    const distance = advice ? `, value ${describeDistance(input, levelMgdl)}` : '';
-    return `${name} threshold ${formatLevel(levelMgdl, unit)}${distance}`;
+    const level = formatLevel(levelMgdl, unit);
+    if (!advice) return fillPhrase(spokenChart.threshold, { name, level });
+    const distance = describeDistance(input, levelMgdl);
+    return fillPhrase(spokenChart.thresholdWithValue, { name, level, distance });
   };
   return [
-    `Nomogram of bilirubin by age in hours. ${edition}. ${group}`,
-    ...input.earlierMeasurements.map((earlier) => `Earlier: ${describeMeasurement(earlier, unit)}`),
-    advice ? describeMeasurement(input, unit) : `At ${input.ageHours} h`,
+    fillPhrase(spokenChart.title, describeChartTitle(calculation)),
+    ...input.earlierMeasurements.map((earlier) =>
+      fillPhrase(spokenChart.earlier, { measurement: describeMeasurement(earlier, unit) }),
+    ),
+    advice ? describeMeasurement(input, unit) : fillPhrase(spokenChart.age, input),
     ...listThresholds(thresholds, unit).map(describeThreshold),
     describeStopLevel(calculation),
-    advice?.riskZone && `Risk zone: ${advice.riskZone.name}`,
+    advice?.riskZone && fillPhrase(spokenChart.riskZone, advice.riskZone),
   ]
     .filter(Boolean)
     .map((sentence) => (sentence.endsWith('.') ? sentence : `${sentence}.`))

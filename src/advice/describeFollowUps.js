@@ -5,8 +5,8 @@ import {
   MILLISECONDS_PER_HOUR,
   needsPhototherapy,
 } from '../engine';
-import { followUpTexts, notices } from '../guideline';
-import { joinParts } from '../utils/text';
+import { followUpTexts, notices, phrases } from '../guideline';
+import { fillPhrase, joinParts } from '../utils/text';
 
 function listFollowUpIds(facts) {
   const { followUpId, followUpWithRiskFactorsId, phototherapyStatus, recommendation } = facts;
@@ -59,7 +59,9 @@ export function describeClockWindow(window, { ageMode, birthAt, sampleAt }, form
   if (window === null || ageMode !== 'times') return null;
   const originAt = window.origin === 'birth' ? birthAt : sampleAt;
   const formatOffset = (hours) => formatTimestamp(originAt + hours * MILLISECONDS_PER_HOUR);
-  return window.startHours === 0
-    ? `by ${formatOffset(window.endHours)}`
-    : `${formatOffset(window.startHours)} to ${formatOffset(window.endHours)}`;
+  const { deadline, range } = phrases.clockWindow;
+  return fillPhrase(window.startHours === 0 ? deadline : range, {
+    start: formatOffset(window.startHours),
+    end: formatOffset(window.endHours),
+  });
 }

@@ -1,18 +1,22 @@
 import { convertMeasurement } from '../engine';
-import { editions } from '../guideline';
+import { editions, phrases } from '../guideline';
 import { formatGestWeeks, formatQuantity, METHOD_LABELS } from '../utils/formatValues';
-import { joinParts } from '../utils/text';
+import { fillPhrase, joinParts } from '../utils/text';
+
+const { recap } = phrases;
 
 export function describeGestationAndRisk({ gestWeeks, neuroRisk }) {
-  return `${formatGestWeeks(gestWeeks)} wk · ${neuroRisk ? 'with' : 'no'} risk factor`;
+  return fillPhrase(neuroRisk ? recap.withRisk : recap.withoutRisk, {
+    weeks: formatGestWeeks(gestWeeks),
+  });
 }
 
 export function describePhototherapy({ phototherapyStatus, phototherapyStartAgeHours }) {
   if (phototherapyStatus === 'none') return null;
-  if (phototherapyStatus === 'stopped') return 'phototherapy stopped';
+  if (phototherapyStatus === 'stopped') return recap.phototherapyStopped;
   return phototherapyStartAgeHours === null
-    ? 'on phototherapy'
-    : `on phototherapy since ${phototherapyStartAgeHours} h`;
+    ? recap.onPhototherapy
+    : fillPhrase(recap.onPhototherapySince, { startHours: phototherapyStartAgeHours });
 }
 
 /** For example "Serum 14.6 mg/dL". */
@@ -23,7 +27,10 @@ export function describeValue(measurement, unit) {
 
 /** For example "Serum 14.6 mg/dL at 48 h". */
 export function describeMeasurement(measurement, unit) {
-  return `${describeValue(measurement, unit)} at ${measurement.ageHours} h`;
+  return fillPhrase(recap.measurement, {
+    value: describeValue(measurement, unit),
+    ageHours: measurement.ageHours,
+  });
 }
 
 /** The recap of an engine input, which may lack its bilirubin value. */
@@ -31,10 +38,10 @@ export function describeInput(input) {
   return joinParts(
     [
       input.bilirubinValue !== null && describeValue(input, input.unit),
-      `${input.ageHours} h`,
+      fillPhrase(recap.age, input),
       describeGestationAndRisk(input),
       describePhototherapy(input),
-      input.edition === 'previous' && `${editions.previous.year} edition`,
+      input.edition === 'previous' && fillPhrase(recap.edition, editions.previous),
     ],
     ' · ',
   );

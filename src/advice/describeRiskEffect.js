@@ -1,16 +1,17 @@
 import { assessThresholds } from '../engine';
+import { phrases } from '../guideline';
 import { formatLevel, formatLevelNumber } from '../utils/formatValues';
+import { fillPhrase } from '../utils/text';
+
+const { effectWhenOn, effectWhenOff, effectUnknown } = phrases.riskSwitch;
 
 /** Says what a neurotoxicity risk factor does to this infant's phototherapy threshold. */
 export function describeRiskEffect({ edition, gestWeeks, neuroRisk, bilirubin }, ageHours) {
-  if (gestWeeks === null || ageHours === null) {
-    return 'Enter a gestation and an age to see what that means for this baby.';
-  }
+  if (gestWeeks === null || ageHours === null) return effectUnknown;
   const getThreshold = (hasRisk) =>
     assessThresholds({ edition, gestWeeks, ageHours, neuroRisk: hasRisk }).photoThresholdMgdl;
-  const withRisk = formatLevelNumber(getThreshold(true), bilirubin.unit);
-  const withoutRisk = formatLevel(getThreshold(false), bilirubin.unit);
-  return neuroRisk
-    ? `For this baby, phototherapy starts at ${withRisk} instead of ${withoutRisk}.`
-    : `For this baby, phototherapy would start at ${withRisk} instead of ${withoutRisk}.`;
+  return fillPhrase(neuroRisk ? effectWhenOn : effectWhenOff, {
+    withRisk: formatLevelNumber(getThreshold(true), bilirubin.unit),
+    withoutRisk: formatLevel(getThreshold(false), bilirubin.unit),
+  });
 }

@@ -1,5 +1,12 @@
 import { convertMeasurement, roundHalfUp } from '../engine';
+import { phrases } from '../guideline';
 import { formatCount, formatQuantity, formatRate } from '../utils/formatValues';
+import { fillPhrase } from '../utils/text';
+
+function getDirection(change) {
+  if (change === 0) return 'flat';
+  return change > 0 ? 'up' : 'down';
+}
 
 /** Describes the change since the latest earlier value, from the numbers as displayed. */
 export function describeTrend(input, { latestEarlierMeasurement, riseRateMgdlPerHour }) {
@@ -8,16 +15,13 @@ export function describeTrend(input, { latestEarlierMeasurement, riseRateMgdlPer
   const change =
     convertMeasurement(input, unit) - convertMeasurement(latestEarlierMeasurement, unit);
   const intervalHours = roundHalfUp(input.ageHours - latestEarlierMeasurement.ageHours, 1);
-  const period = `over ${formatCount(intervalHours, 'hour')}`;
-  if (change === 0) {
-    return { direction: 'flat', title: 'No change', detail: `The same value ${period}.` };
-  }
-
   const rate = unit === 'mgdl' ? riseRateMgdlPerHour : change / intervalHours;
-  const isRise = change > 0;
-  return {
-    direction: isRise ? 'up' : 'down',
-    title: `${isRise ? 'Rising' : 'Falling'} ${formatRate(Math.abs(rate), unit)} per hour`,
-    detail: `${isRise ? 'Up' : 'Down'} ${formatQuantity(Math.abs(change), unit)} ${period}.`,
+  const values = {
+    rate: formatRate(Math.abs(rate), unit),
+    change: formatQuantity(Math.abs(change), unit),
+    interval: formatCount(intervalHours, 'hour'),
   };
+  const direction = getDirection(change);
+  const { title, detail } = phrases.trend[direction];
+  return { direction, title: fillPhrase(title, values), detail: fillPhrase(detail, values) };
 }

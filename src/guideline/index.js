@@ -8,6 +8,7 @@ import headlines from './headlines.json';
 import limits from './limits.json';
 import nextSteps from './nextSteps.json';
 import notices from './notices.json';
+import phrases from './phrases.json';
 import provenance from './provenance.json';
 import riskFactors from './riskFactors.json';
 import sections from './sections.json';
@@ -25,6 +26,7 @@ const clinicalData = {
   limits,
   nextSteps,
   notices,
+  phrases,
   riskFactors,
   sections,
 };
@@ -40,6 +42,7 @@ export {
   limits,
   nextSteps,
   notices,
+  phrases,
   provenance,
   riskFactors,
   sections,

@@ -13,3 +13,13 @@ export function convertToAscii(text) {
 export function joinParts(parts, separator) {
   return parts.filter(Boolean).join(separator);
 }
+
+/** Replaces each `{name}` in `phrase` with `values[name]`. A missing value throws. */
+export function fillPhrase(phrase, values) {
+  return phrase.replace(/\{(\w+)\}/g, (placeholder, name) => {
+    if (values[name] === undefined || values[name] === null) {
+      throw new Error(`values.${name} is ${values[name]} for phrase "${phrase}".`);
+    }
+    return values[name];
+  });
+}

@@ -1,6 +1,8 @@
 import { convertBilirubin, getTabulatedRange, readThresholds, ZONE_CURVES } from '../../engine';
-import { limits, notices } from '../../guideline';
+import { limits, notices, phrases } from '../../guideline';
 import { LEVEL_AXES } from './frame';
+
+const { thresholdNames } = phrases;
 
 const sliceHours = (points, firstHour, lastHour) =>
   points.filter(([hour]) => hour >= firstHour && hour <= lastHour);
@@ -38,14 +40,14 @@ function createThresholdLabels(photo, exchange, photoSides) {
   return [
     {
       id: 'exchange',
-      text: 'Exchange',
+      text: thresholdNames.exchange,
       color: 'exchange',
       points: exchange,
       sides: ['above', 'below'],
     },
     {
       id: 'phototherapy',
-      text: 'Phototherapy',
+      text: thresholdNames.phototherapy,
       color: 'phototherapy',
       points: photo,
       sides: photoSides,
@@ -74,7 +76,7 @@ function buildCurrentModel(getPoints, unit) {
       ...createThresholdLabels(photo, exchange, ['below']),
       {
         id: 'escalation',
-        text: 'Escalation',
+        text: thresholdNames.escalation,
         color: 'escalation',
         points: escalation,
         sides: ['below', 'above'],
@@ -151,7 +153,7 @@ function buildStopModel({ stopThresholdMgdl, phototherapyStartAgeHours, unit }) 
   return {
     bands: [],
     lines: [{ ...line, width: 'trend', dash: 'dashed' }],
-    labels: [{ ...line, text: 'Stop level', sides: ['below', 'above'] }],
+    labels: [{ ...line, text: thresholdNames.stop, sides: ['below', 'above'] }],
   };
 }
 

@@ -1,5 +1,7 @@
 import { convertMeasurement } from '../../engine';
+import { phrases } from '../../guideline';
 import { formatNumber } from '../../utils/formatValues';
+import { fillPhrase } from '../../utils/text';
 import { chartSizes } from '../theme/sizes';
 import {
   createLinePath,
@@ -13,6 +15,9 @@ import { estimateTextBox } from './placeLabels';
 import { clampNumber } from './viewport';
 
 const PILL = chartSizes.pill;
+
+const formatPillText = (value, ageHours) =>
+  fillPhrase(phrases.recap.measurement, { value, ageHours });
 
 /** Returns a marker for each measurement. The one at `currentAgeHours` is the current one. */
 export function buildMarkers(measurements, unit, currentAgeHours) {
@@ -30,7 +35,9 @@ export function buildMarkers(measurements, unit, currentAgeHours) {
       isSkinReading: measurement.measurementMethod === 'transcutaneous',
       size: chartSizes.marker[isClipped ? 'clipped' : sizeName],
       text:
-        isCurrent || isClipped ? `${formatNumber(level, unit)} at ${measurement.ageHours} h` : null,
+        isCurrent || isClipped
+          ? formatPillText(formatNumber(level, unit), measurement.ageHours)
+          : null,
     };
   });
 }
@@ -67,7 +74,7 @@ export function buildPatientScene(frame, markers) {
 /** Returns boxes that cover the earlier markers, and the current one at any value. */
 export function getReservedBoxes(frame, ageHours, earlierMarkers) {
   const x = projectHour(frame, ageHours);
-  const pill = placePill(frame, `00.0 at ${ageHours} h`, x, 0, earlierMarkers.length > 0);
+  const pill = placePill(frame, formatPillText('00.0', ageHours), x, 0, earlierMarkers.length > 0);
   const column = { x: pill.x, y: -frame.top, width: pill.width, height: frame.top + frame.height };
   return [column, ...Object.values(buildPatientScene(frame, earlierMarkers).positions)];
 }

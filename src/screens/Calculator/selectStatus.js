@@ -1,4 +1,4 @@
-import { formatCount } from '../../utils/formatValues';
+import { describeThresholdAge } from '../../advice/describeThresholds';
 
 const FIELD_NAMES = {
   birthAt: 'the birth time',
@@ -30,7 +30,7 @@ export function selectStatus({ stage, inputs, ageHours, errors, advice, unitQues
     case 'thresholds':
       return {
         tone: 'neutral',
-        title: `Thresholds at ${formatCount(ageHours, 'hour')}`,
+        title: describeThresholdAge(ageHours),
         detail: 'Enter the bilirubin for a result.',
       };
     case 'invalid':

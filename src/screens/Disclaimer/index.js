@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { InfoSection } from '../../components/InfoSection';
 import { Logo } from '../../components/Logo';
 import { Box, Text } from '../../components/theme';
+import { notices } from '../../guideline';
 import { useSettings } from '../../stores/StoresContext';
 import { SettingsReadNotice } from '../shared/SettingsReadNotice';
 import { useReviewStatus } from '../shared/useReviewStatus';
@@ -33,7 +34,7 @@ export function DisclaimerScreen() {
         />
         <InfoSection
           icon="child-care"
-          title="From 35 weeks, up to 14 days old"
+          title={notices.scope}
           detail={`Follows the American Academy of Pediatrics guideline.${reviewStatus && ` ${reviewStatus}.`}`}
         />
         <InfoSection

@@ -1,5 +1,5 @@
 import { describeOtherCurves } from '../../advice/describeChart';
-import { listThresholds } from '../../advice/describeThresholds';
+import { describeThresholdAge, listThresholds } from '../../advice/describeThresholds';
 import { IconButton } from '../../components/Button';
 import { Card, CardSection } from '../../components/Card';
 import { Row } from '../../components/Row';
@@ -8,13 +8,12 @@ import { ThresholdColumns } from '../../components/ThresholdColumns';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { readThresholds } from '../../engine';
 import { limits } from '../../guideline';
-import { formatCount } from '../../utils/formatValues';
 
 /** Every curve's value at the baby's age, or at the hour chosen by a tap or the two buttons. */
 export function ReadOut({ calculation, selectedHour, onChangeHour }) {
   const { input, thresholds } = calculation;
   const hour = selectedHour ?? input.ageHours;
-  const title = `Thresholds at ${formatCount(hour, 'hour')}`;
+  const title = describeThresholdAge(hour);
   const columns = listThresholds(readThresholds(thresholds, hour), input.unit);
   const otherCurvesText = describeOtherCurves(calculation, hour);
   const spokenColumns = columns.map(({ name, valueText }) => `${name} ${valueText}`).join(', ');

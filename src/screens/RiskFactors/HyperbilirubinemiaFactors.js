@@ -2,9 +2,7 @@ import { Fragment } from 'react';
 import { Card, CardSection } from '../../components/Card';
 import { InfoSection } from '../../components/InfoSection';
 import { Text } from '../../components/theme';
-import { notices } from '../../guideline';
-
-const GROUP_TITLES = { major: 'Major risk factors', minor: 'Minor risk factors' };
+import { notices, phrases } from '../../guideline';
 
 export function HyperbilirubinemiaFactors({ factors, edition }) {
   return (
@@ -20,7 +18,7 @@ export function HyperbilirubinemiaFactors({ factors, edition }) {
           {group !== factors[index - 1]?.group && (
             <CardSection paddingVertical="m" backgroundColor="surfaceVariant">
               <Text role="heading" variant="label" color="onSurfaceVariant">
-                {GROUP_TITLES[group]}
+                {phrases.riskFactorGroups[group]}
               </Text>
             </CardSection>
           )}

@@ -6,7 +6,7 @@ import { InfoSection } from '../../components/InfoSection';
 import { TextColumn, WrappingRow } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/theme';
-import { notices } from '../../guideline';
+import { notices, phrases } from '../../guideline';
 import {
   useCalculation,
   useCalculatorActions,
@@ -22,7 +22,7 @@ function FactorRow({ factor, isSwitchOn, onUse }) {
           <Text variant="bodyStrong">{factor.title}</Text>
           <Text variant="secondary">{factor.detail}</Text>
         </TextColumn>
-        {factor.isAlreadyCounted && <Tag label="Already counted" />}
+        {factor.isAlreadyCounted && <Tag label={phrases.riskSwitch.gestationTag} />}
         {!factor.isAlreadyCounted && !isSwitchOn && (
           <Button label="Use this" aria-label={`Use this: ${factor.title}`} onPress={onUse} />
         )}
@@ -55,8 +55,8 @@ export function NeurotoxicityFactors({ factors }) {
       {isSwitchOn && (
         <InfoSection
           icon="check-circle"
-          title="The risk factor switch is on"
-          detail="The lower thresholds already apply to this baby."
+          title={phrases.riskSwitch.onTitle}
+          detail={phrases.riskSwitch.onDetail}
         />
       )}
       {factors.map((factor) => (

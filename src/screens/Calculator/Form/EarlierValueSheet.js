@@ -7,6 +7,7 @@ import { NumberField } from '../../../components/Form/TextField';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Box, Text } from '../../../components/theme';
+import { phrases } from '../../../guideline';
 import { createEntry, readEntry } from '../../../inputs/bilirubinEntry';
 import {
   EARLIER_LIMIT_MESSAGE,
@@ -115,7 +116,7 @@ function EarlierValueSheet({ onClose }) {
           backgroundColor="warningContainer"
         >
           <Text variant="bodyStrong" color="warning">
-            Was this mg/dL?
+            {phrases.unitQuestion.title}
           </Text>
           <UnitAnswers
             typedValue={typedValue}

@@ -4,6 +4,7 @@ import { CardSection } from '../../../components/Card';
 import { Switch } from '../../../components/Form/Switch';
 import { Row } from '../../../components/Row';
 import { Box, Text } from '../../../components/theme';
+import { phrases } from '../../../guideline';
 import { useCalculatorActions, useInput } from '../../../stores/StoresContext';
 
 export function RiskInput() {
@@ -13,8 +14,8 @@ export function RiskInput() {
     <CardSection flexDirection="row" alignItems="center" paddingVertical="xs">
       <Row flex={1} gap="none">
         <Box flexShrink={1}>
-          <Text variant="button">Neurotoxicity risk factor</Text>
-          <Text variant="secondary">Other than gestational age</Text>
+          <Text variant="button">{phrases.riskSwitch.label}</Text>
+          <Text variant="secondary">{phrases.riskSwitch.hint}</Text>
         </Box>
         <IconButton
           label="What counts as a risk factor"
@@ -23,7 +24,7 @@ export function RiskInput() {
         />
       </Row>
       <Switch
-        label="Neurotoxicity risk factor"
+        label={phrases.riskSwitch.label}
         value={useInput('neuroRisk')}
         onChange={(neuroRisk) => updateInputs({ neuroRisk })}
       />

@@ -1,5 +1,6 @@
 import { BulletList } from '../../../components/BulletList';
 import { InfoSection } from '../../../components/InfoSection';
+import { phrases } from '../../../guideline';
 import { useCalculation } from '../../../stores/StoresContext';
 
 const TREND_ICONS = { up: 'trending-up', down: 'trending-down', flat: 'trending-flat' };
@@ -11,7 +12,7 @@ export function RiskZone() {
     <InfoSection
       testID="risk-zone"
       icon="layers"
-      overline="Risk zone · 2004 edition, superseded"
+      overline={phrases.riskZone.heading}
       title={riskZone.name}
       detail={riskZone.detail}
     />
