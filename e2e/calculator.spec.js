@@ -36,6 +36,20 @@ for (const [name, baby] of Object.entries(UNSCROLLED_CASES)) {
   });
 }
 
+for (const [width, expectedText] of [
+  [320, '14.6'],
+  [390, '14.6 at 48 h'],
+]) {
+  test(`at ${width} pt, the thumbnail's point reads "${expectedText}"`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await app.launchApp();
+
+    await app.enterBaby({ value: '14.6' });
+
+    await expect(page.getByTestId('chart-view-current-text')).toHaveText(expectedText);
+  });
+}
+
 test('Done brings the result into view on a small phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.launchApp();

@@ -4,6 +4,7 @@ import { BASELINE_INPUT, createSerumMeasurement } from '../../test/baselineInput
 import { assessBilirubin } from '../engine';
 import { buildAdvice } from './buildAdvice';
 import { buildNote } from './buildNote';
+import { describeInput } from './describeInputs';
 
 const HOURS_MODE_INPUTS = { ageMode: 'hours' };
 
@@ -21,6 +22,12 @@ function assertForAnyCalculation(predicate) {
     PROPERTY_OPTIONS,
   );
 }
+
+test('a line break cannot separate "no" from "risk factor" in the recap', () => {
+  expect(describeInput({ ...BASELINE_INPUT, neuroRisk: false })).toContain(
+    'no\u00a0risk\u00a0factor',
+  );
+});
 
 describe('the headline', () => {
   test('is green only below the threshold, with no caution, phototherapy or raised zone', () => {

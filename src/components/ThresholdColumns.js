@@ -1,13 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { Box, sizes, Text } from './theme';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const UNIT_BESIDE_PROPS = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' };
 const HIDE_FIRST_DIVIDER = { marginLeft: -sizes.border };
 
 /** Shows thresholds side by side. `renderFooter(threshold)` adds a line under each number. */
 export function ThresholdColumns({ thresholds, renderFooter }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isUnitBeside = width / fontScale >= sizes.narrowScreen;
+  const { fontScale } = useWindowDimensions();
+  const isUnitBeside = !useIsNarrowScreen();
   return (
     <Box flexDirection="row" flexWrap="wrap" style={HIDE_FIRST_DIVIDER}>
       {thresholds.map((threshold) => (

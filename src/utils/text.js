@@ -1,4 +1,12 @@
-const ASCII_REPLACEMENTS = { μ: 'u', '≥': '>=', '–': '-', '·': '|', '²': '2', '’': "'" };
+const ASCII_REPLACEMENTS = {
+  '\u00a0': ' ',
+  μ: 'u',
+  '≥': '>=',
+  '–': '-',
+  '·': '|',
+  '²': '2',
+  '’': "'",
+};
 
 export function capitalizeFirstLetter(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);

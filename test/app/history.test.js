@@ -238,6 +238,16 @@ describe('deleting', () => {
   });
 });
 
+test('unreadable History does not claim to be empty', async () => {
+  const storage = createStorage({ calculations: createSampleHistory(2, NOW) });
+  storage.unreadableKeys.add('calculations');
+  await launchApp({ storage });
+
+  await pressButton('History');
+
+  expect(screen.queryByText('No saved calculations yet.')).not.toBeOnTheScreen();
+});
+
 test('a failed read is reported, and "Try again" recovers', async () => {
   const storage = createStorage({ calculations: createSampleHistory(2, NOW) });
   storage.unreadableKeys.add('calculations');

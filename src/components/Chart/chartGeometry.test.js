@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { assessmentInputArbitrary, PROPERTY_OPTIONS } from '../../../test/arbitraries';
 import { BASELINE_INPUT } from '../../../test/baselineInput';
 import { areRiskZonesApplicable, assessBilirubin } from '../../engine';
+import { chartSizes } from '../theme/sizes';
 import { buildCurveModel } from './buildCurveModel';
 import { buildCurveScene } from './curveScene';
 import { createFrame, createPlot } from './frame';
@@ -76,6 +77,17 @@ test('the text of the point is inside the plot at any age and value', () => {
     );
   });
   fc.assert(property, CHART_PROPERTY_OPTIONS);
+});
+
+test('2004: all four zones are labeled over 14 days on the smallest chart', () => {
+  const { model } = layOutChart({ ...BASELINE_INPUT, edition: 'previous' });
+  const plot = createPlot({ width: 288, height: chartSizes.minHeight }, 'mgdl', 1);
+
+  const { positions } = buildCurveScene(createFrame(plot, FULL_VIEWPORT), model, []);
+
+  expect(Object.keys(positions)).toEqual(
+    expect.arrayContaining(['low', 'lowIntermediate', 'highIntermediate', 'high']),
+  );
 });
 
 test('2004: the first day of exchange is dashed, and both curves are dotted after 168 h', () => {

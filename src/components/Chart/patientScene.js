@@ -16,11 +16,12 @@ import { clampNumber } from './viewport';
 
 const PILL = chartSizes.pill;
 
-const formatPillText = (value, ageHours) =>
-  fillPhrase(phrases.recap.measurement, { value, ageHours });
+function formatPillText(value, ageHours, showsAge) {
+  return showsAge ? fillPhrase(phrases.recap.measurement, { value, ageHours }) : value;
+}
 
 /** Returns a marker for each measurement. The one at `currentAgeHours` is the current one. */
-export function buildMarkers(measurements, unit, currentAgeHours) {
+export function buildMarkers(measurements, unit, currentAgeHours, showsAge = true) {
   return measurements.map((measurement, index) => {
     const level = convertMeasurement(measurement, unit);
     const isCurrent = measurement.ageHours === currentAgeHours;
@@ -36,7 +37,7 @@ export function buildMarkers(measurements, unit, currentAgeHours) {
       size: chartSizes.marker[isClipped ? 'clipped' : sizeName],
       text:
         isCurrent || isClipped
-          ? formatPillText(formatNumber(level, unit), measurement.ageHours)
+          ? formatPillText(formatNumber(level, unit), measurement.ageHours, showsAge)
           : null,
     };
   });
@@ -72,9 +73,10 @@ export function buildPatientScene(frame, markers) {
 }
 
 /** Returns boxes that cover the earlier markers, and the current one at any value. */
-export function getReservedBoxes(frame, ageHours, earlierMarkers) {
+export function getReservedBoxes(frame, ageHours, earlierMarkers, showsAge) {
   const x = projectHour(frame, ageHours);
-  const pill = placePill(frame, formatPillText('00.0', ageHours), x, 0, earlierMarkers.length > 0);
+  const widestText = formatPillText('00.0', ageHours, showsAge);
+  const pill = placePill(frame, widestText, x, 0, earlierMarkers.length > 0);
   const column = { x: pill.x, y: -frame.top, width: pill.width, height: frame.top + frame.height };
   return [column, ...Object.values(buildPatientScene(frame, earlierMarkers).positions)];
 }

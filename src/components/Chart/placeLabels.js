@@ -43,11 +43,19 @@ function createCandidate(frame, points, side, x, { width, height }) {
   const offset = (SIDE_DIRECTIONS[side] * (height / 2 + LABEL.gap)) / Math.cos(rotation);
   const y = lineY + offset - height / 2;
 
+  // Glyphs fill less than the line's height, so the labels of adjacent zones may share its margins.
+  const glyphHeight = height * LABEL.glyphFraction;
+  const glyphY = y + (height - glyphHeight) / 2;
   const segments = [];
   for (let index = 0; index < SEGMENT_COUNT; index += 1) {
     const rise = (rightY - leftY) * ((index + 0.5) / SEGMENT_COUNT - 0.5);
     const segmentWidth = width / SEGMENT_COUNT;
-    segments.push({ x: x + index * segmentWidth, y: y + rise, width: segmentWidth, height });
+    segments.push({
+      x: x + index * segmentWidth,
+      y: glyphY + rise,
+      width: segmentWidth,
+      height: glyphHeight,
+    });
   }
   return { x, y, rotation, segments };
 }

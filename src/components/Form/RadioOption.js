@@ -2,7 +2,15 @@ import { Box, Text } from '../theme';
 import { Touchable } from '../Touchable';
 
 /** One option of a radio group. `contentProps` style the visible part of its touch target. */
-export function RadioOption({ option, isSelected, onSelect, contentProps, textProps, ...props }) {
+export function RadioOption({
+  option,
+  isSelected,
+  isCompact,
+  onSelect,
+  contentProps,
+  textProps,
+  ...props
+}) {
   return (
     <Touchable
       role="radio"
@@ -15,7 +23,7 @@ export function RadioOption({ option, isSelected, onSelect, contentProps, textPr
     >
       <Box flexGrow={1} justifyContent="center" {...contentProps}>
         <Text textAlign="center" {...textProps}>
-          {option.label}
+          {(isCompact && option.shortLabel) || option.label}
         </Text>
       </Box>
     </Touchable>

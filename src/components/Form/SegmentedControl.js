@@ -1,14 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 import { Box, sizes, useTheme } from '../theme';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { RadioOption } from './RadioOption';
 
 /**
  * Chooses one of `options`, each `{ value, label }`. Inside a row it needs `size`, a key of
- * `sizes.control`.
+ * `sizes.control`. On a narrow screen, a size in `sizes.compactControl` shows each `shortLabel`.
  */
 export function SegmentedControl({ label, size, options, value, onChange, ...props }) {
   const { shadows } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsNarrowScreen() && size in sizes.compactControl;
+  const widths = isCompact ? sizes.compactControl : sizes.control;
   return (
     <Box
       role="radiogroup"
@@ -16,7 +19,7 @@ export function SegmentedControl({ label, size, options, value, onChange, ...pro
       flexDirection="row"
       flexWrap="wrap"
       flexGrow={1}
-      flexBasis={size && sizes.control[size] * fontScale}
+      flexBasis={size && widths[size] * fontScale}
       maxWidth="100%"
       borderRadius="control"
       backgroundColor="surfaceVariant"
@@ -28,6 +31,7 @@ export function SegmentedControl({ label, size, options, value, onChange, ...pro
           <RadioOption
             key={option.label}
             option={option}
+            isCompact={isCompact}
             isSelected={isSelected}
             onSelect={onChange}
             padding="xxs"

@@ -23,8 +23,9 @@ export const sizes = {
     time: 128,
     timeWithNow: 174,
   },
+  compactControl: { edition: 156, ageMode: 124, setting: 170 },
   thresholdColumn: 86,
-  minTextColumn: 130,
+  minTextColumn: 150,
   keypadBar: 64,
   resultSummary: 290,
   swipeAction: 88,
@@ -38,10 +39,20 @@ export const sizes = {
 export const chartSizes = {
   thumbnailHeight: 214,
   minHeight: 240,
+  // A narrow screen scrolls anyway, and the extra height separates the labels.
+  narrowScreenMinHeight: 330,
   margin: { top: 12, right: 14, bottom: 24, left: 32 },
   minTickSpacing: { x: 33, y: 34 },
-  tickLabel: { width: 28, gap: 5 },
-  label: { height: 16, maxWidth: 122, characterWidth: 6.7, padding: 4, gap: 2 },
+  // The gap clears a marker that sits on an axis.
+  tickLabel: { width: 28, gap: 8 },
+  label: {
+    height: 16,
+    glyphFraction: 0.75,
+    maxWidth: 122,
+    characterWidth: 6.7,
+    padding: 4,
+    gap: 2,
+  },
   pill: { height: 22, characterWidth: 6.6, padding: 7, gap: 13 },
   marker: { current: 16, earlier: 11, clipped: 22, cursor: 11 },
   stroke: { curve: 2.25, thin: 1, trend: 1.5 },

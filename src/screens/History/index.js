@@ -22,8 +22,11 @@ const getRecordKey = (record, index) =>
 function EmptyHistory() {
   const { colors } = useTheme();
   const status = useHistory((state) => state.status);
-  if (status === 'loading')
+  if (status === 'loading') {
     return <ActivityIndicator aria-label="Loading History" color={colors.primary} />;
+  }
+  // Unreadable History may have entries, so only its notice shows.
+  if (status === 'unreadable') return null;
   return (
     <Column>
       <EmptyState

@@ -22,7 +22,7 @@ export function ReadOut({ calculation, selectedHour, onChangeHour }) {
   return (
     <Card testID="read-out">
       <Row paddingLeft="xl" paddingRight="xs" paddingVertical="xs" gap="none">
-        <Box flex={1}>
+        <Box flex={1} paddingVertical="xs">
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">Tap to read any hour. Pinch to zoom.</Text>
         </Box>

@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Chart } from '../../components/Chart/Chart';
 import { Screen, useScrollPadding } from '../../components/Screen';
 import { Box, chartSizes, sizes, Text } from '../../components/theme';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useCalculation } from '../../stores/StoresContext';
 import { UNIT_LABELS } from '../../utils/formatValues';
 import { useReturnToCalculator } from '../shared/useReturnToCalculator';
@@ -41,6 +42,7 @@ function Nomogram({ calculation }) {
   const scrollPadding = useScrollPadding();
   const viewportControls = useViewport();
   const [readOutHour, setReadOutHour] = useState(null);
+  const isNarrowScreen = useIsNarrowScreen();
   const hasSidePanel = width > height && width >= 2 * sizes.sidePanel;
 
   return (
@@ -72,7 +74,7 @@ function Nomogram({ calculation }) {
             aria-label={describeChartContent(calculation)}
             unit={unit}
             flexGrow={1}
-            minHeight={chartSizes.minHeight}
+            minHeight={isNarrowScreen ? chartSizes.narrowScreenMinHeight : chartSizes.minHeight}
             marginHorizontal="xs"
             renderPlot={(plot) => (
               <InteractivePlot

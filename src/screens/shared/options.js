@@ -10,4 +10,5 @@ export const METHOD_OPTIONS = createOptions(METHOD_LABELS);
 export const EDITION_OPTIONS = Object.entries(editions).map(([value, { name, year }]) => ({
   value,
   label: `${name} · ${year}`,
+  shortLabel: name,
 }));

@@ -11,7 +11,7 @@ import { TimeField } from './TimeField';
 
 const AGE_MODE_OPTIONS = [
   { value: 'hours', label: 'Hours' },
-  { value: 'times', label: 'Birth & sample times' },
+  { value: 'times', label: 'Birth & sample times', shortLabel: 'Times' },
 ];
 
 function AgeLabel() {

@@ -12,10 +12,13 @@ import {
 } from '../../../stores/StoresContext';
 import { useEarlierValueSheet } from './EarlierValueSheet';
 
+// A value takes the spare width of its line. The Add button fills a line only when alone on it.
+const CHIP_FLEX_GROW = 100;
+
 function EarlierValueRow({ description, onRemove }) {
   return (
     <Row
-      flexGrow={1}
+      flexGrow={CHIP_FLEX_GROW}
       justifyContent="space-between"
       maxWidth="100%"
       paddingLeft="l"
@@ -58,7 +61,13 @@ export function EarlierValues() {
             onRemove={() => removeEarlierMeasurement(index)}
           />
         ))}
-        <Button icon="add" label="Add" aria-label="Add earlier value" onPress={openSheet} />
+        <Button
+          icon="add"
+          label="Add"
+          aria-label="Add earlier value"
+          flexGrow={measurements.length > 0 ? 1 : 0}
+          onPress={openSheet}
+        />
       </WrappingRow>
       <FieldError error={error} />
       {sheet}

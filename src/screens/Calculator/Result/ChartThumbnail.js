@@ -19,6 +19,7 @@ import { createViewportAround } from '../../../components/Chart/viewport';
 import { Row } from '../../../components/Row';
 import { chartSizes, Text } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowScreen } from '../../../components/useIsNarrowScreen';
 import {
   selectChartAges,
   selectChartCurves,
@@ -35,8 +36,9 @@ function HiddenWhileTyping({ children }) {
   return <View style={isTyping && styles.hidden}>{children}</View>;
 }
 
-function Measurements({ plot, frame, unit, ageHours }) {
-  const markers = buildMarkers(useSettledCalculation(selectChartMeasurements), unit, ageHours);
+function Measurements({ plot, frame, unit, ageHours, showsAge }) {
+  const measurements = useSettledCalculation(selectChartMeasurements);
+  const markers = buildMarkers(measurements, unit, ageHours, showsAge);
   return <PatientLayer scene={buildPatientScene(frame, markers)} plot={plot} markers={markers} />;
 }
 
@@ -45,13 +47,27 @@ function ThumbnailPlot({ plot, curves }) {
   const { ageHours, earliestHours } = useCalculation(selectChartAges);
   const model = useMemo(() => buildCurveModel(curves, { hasZoneLabels: false }), [curves]);
   const frame = createFrame(plot, createViewportAround(ageHours, earliestHours));
-  const earlierMarkers = buildMarkers(useInput('earlierMeasurements'), curves.unit, ageHours);
-  const scene = buildCurveScene(frame, model, getReservedBoxes(frame, ageHours, earlierMarkers));
+  // On a narrow screen, the marker's text would otherwise cover a curve label.
+  const showsAge = !useIsNarrowScreen();
+  const earlierMarkers = buildMarkers(
+    useInput('earlierMeasurements'),
+    curves.unit,
+    ageHours,
+    showsAge,
+  );
+  const reservedBoxes = getReservedBoxes(frame, ageHours, earlierMarkers, showsAge);
+  const scene = buildCurveScene(frame, model, reservedBoxes);
   return (
     <>
       <CurveLayer scene={scene} plot={plot} model={model} ticks={getTicks(frame)} />
       <HiddenWhileTyping>
-        <Measurements plot={plot} frame={frame} unit={curves.unit} ageHours={ageHours} />
+        <Measurements
+          plot={plot}
+          frame={frame}
+          unit={curves.unit}
+          ageHours={ageHours}
+          showsAge={showsAge}
+        />
       </HiddenWhileTyping>
     </>
   );
@@ -69,7 +85,7 @@ export function ChartThumbnail() {
   return (
     <CardSection paddingVertical="none" paddingRight="xs">
       <Row>
-        <Text variant="label" flex={1}>
+        <Text variant="label" flex={1} marginVertical="m">
           Nomogram <Text variant="secondary">· {UNIT_LABELS[curves.unit]} by age in hours</Text>
         </Text>
         <IconButton label="Open nomogram" icon="open-in-full" onPress={openNomogram} />
