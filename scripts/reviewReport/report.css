@@ -78,5 +78,6 @@ th,
 }
 ul {
   columns: 3;
+  column-gap: 3em;
   font-size: 9pt;
 }
