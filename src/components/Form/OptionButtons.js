@@ -1,41 +1,29 @@
 import { useWindowDimensions } from 'react-native';
-import { Box, sizes, useTheme } from '../theme';
-import { RadioOption } from './RadioOption';
+import { sizes, spacing } from '../theme';
+import { RadioGroup } from './RadioGroup';
 
-/** Large buttons that choose one of `options`, each `{ value, label, spokenLabel }`. */
-export function OptionButtons({ label, options, value, onChange }) {
+// The gaps are padding inside each button, so six touch targets fit a 320 pt screen.
+const CANCEL_OUTER_PADDING = { marginHorizontal: -spacing.xxs };
+
+/** A RadioGroup of large buttons. */
+export function OptionButtons(props) {
   const { fontScale } = useWindowDimensions();
-  // The gaps are padding inside each button, so six touch targets fit a 320 pt screen.
-  const marginHorizontal = -useTheme().spacing.xxs;
+  const getOptionProps = (isSelected) => ({
+    targetProps: { flexBasis: sizes.touchTarget * fontScale, paddingHorizontal: 'xxs' },
+    contentProps: {
+      borderRadius: 'control',
+      borderWidth: sizes.border,
+      borderColor: isSelected ? 'primary' : 'outline',
+      backgroundColor: isSelected ? 'primary' : 'surface',
+    },
+    textProps: { variant: 'heading', color: isSelected ? 'onAccent' : 'onSurface' },
+  });
   return (
-    <Box
-      role="radiogroup"
-      aria-label={label}
-      flexDirection="row"
-      flexWrap="wrap"
+    <RadioGroup
       rowGap="xs"
-      style={{ marginHorizontal }}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <RadioOption
-            key={option.label}
-            option={option}
-            isSelected={isSelected}
-            onSelect={onChange}
-            flexBasis={sizes.touchTarget * fontScale}
-            paddingHorizontal="xxs"
-            contentProps={{
-              borderRadius: 'control',
-              borderWidth: sizes.border,
-              borderColor: isSelected ? 'primary' : 'outline',
-              backgroundColor: isSelected ? 'primary' : 'surface',
-            }}
-            textProps={{ variant: 'heading', color: isSelected ? 'onAccent' : 'onSurface' }}
-          />
-        );
-      })}
-    </Box>
+      style={CANCEL_OUTER_PADDING}
+      getOptionProps={getOptionProps}
+      {...props}
+    />
   );
 }

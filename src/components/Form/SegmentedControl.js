@@ -1,50 +1,37 @@
 import { useWindowDimensions } from 'react-native';
-import { Box, sizes, useTheme } from '../theme';
+import { sizes, useTheme } from '../theme';
 import { useIsNarrowScreen } from '../useIsNarrowScreen';
-import { RadioOption } from './RadioOption';
+import { RadioGroup } from './RadioGroup';
 
 /**
- * Chooses one of `options`, each `{ value, label }`. Inside a row it needs `size`, a key of
- * `sizes.control`. On a narrow screen, a size in `sizes.compactControl` shows each `shortLabel`.
+ * A RadioGroup of segments. Inside a row it needs `size`, a key of `sizes.control`. On a narrow
+ * screen, a size in `sizes.compactControl` shows each option's `shortLabel`.
  */
-export function SegmentedControl({ label, size, options, value, onChange, ...props }) {
+export function SegmentedControl({ size, ...props }) {
   const { shadows } = useTheme();
   const { fontScale } = useWindowDimensions();
   const isCompact = useIsNarrowScreen() && size in sizes.compactControl;
   const widths = isCompact ? sizes.compactControl : sizes.control;
+  const getOptionProps = (isSelected) => ({
+    targetProps: { padding: 'xxs' },
+    contentProps: {
+      paddingHorizontal: 'xs',
+      borderRadius: 'inner',
+      backgroundColor: isSelected ? 'surfaceSelected' : 'transparent',
+      style: isSelected && { boxShadow: shadows.raised },
+    },
+    textProps: { variant: 'label', color: isSelected ? 'primary' : 'onSurfaceVariant' },
+  });
   return (
-    <Box
-      role="radiogroup"
-      aria-label={label}
-      flexDirection="row"
-      flexWrap="wrap"
+    <RadioGroup
+      isCompact={isCompact}
+      getOptionProps={getOptionProps}
       flexGrow={1}
       flexBasis={size && widths[size] * fontScale}
       maxWidth="100%"
       borderRadius="control"
       backgroundColor="surfaceVariant"
       {...props}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <RadioOption
-            key={option.label}
-            option={option}
-            isCompact={isCompact}
-            isSelected={isSelected}
-            onSelect={onChange}
-            padding="xxs"
-            contentProps={{
-              paddingHorizontal: 'xs',
-              borderRadius: 'inner',
-              backgroundColor: isSelected ? 'surfaceSelected' : 'transparent',
-              style: isSelected && { boxShadow: shadows.raised },
-            }}
-            textProps={{ variant: 'label', color: isSelected ? 'primary' : 'onSurfaceVariant' }}
-          />
-        );
-      })}
-    </Box>
+    />
   );
 }
