@@ -1,7 +1,8 @@
+import { HOURS_PER_DAY } from '../../src/engine';
 import { curves } from '../../src/guideline';
 import { renderParagraph, renderSection, renderSubsection, renderTable } from './html';
 
-const HOURS_OF_DAY = [...Array(24).keys()];
+const HOURS_OF_DAY = [...Array(HOURS_PER_DAY).keys()];
 const DAYS = [...Array(15).keys()];
 
 const KIND_NAMES = {
@@ -23,7 +24,7 @@ function renderDayByHourTable(curve) {
   const gestation = `${weeks} weeks${isLastOfItsTable ? ' or more' : ''}`;
   const rows = DAYS.map((day) => [
     day,
-    ...HOURS_OF_DAY.map((hour) => formatPoint(curve, day * 24 + hour)),
+    ...HOURS_OF_DAY.map((hour) => formatPoint(curve, day * HOURS_PER_DAY + hour)),
   ]);
   return renderSubsection(
     `${KIND_NAMES[curve.kind]}, ${gestation}, ${risk === 'withRisk' ? 'with a' : 'no'} neurotoxicity risk factor`,

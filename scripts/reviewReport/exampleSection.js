@@ -1,18 +1,9 @@
+import { calculateSample } from '../../dev/calculateSample';
 import { buildNote } from '../../src/advice/buildNote';
-import { createEntry } from '../../src/inputs/bilirubinEntry';
-import { createInitialInputs } from '../../src/inputs/calculatorInputs';
-import { selectSettledCalculation } from '../../src/stores/selectCalculation';
 import examples from './examples.json';
 import { renderParagraph, renderSection, renderSubsection, renderTable } from './html';
 
-function buildExampleNote({ unit = 'mgdl', bilirubinText, ...typedInputs }) {
-  const inputs = {
-    ...createInitialInputs({ defaultEdition: 'current', defaultUnit: unit }),
-    ...typedInputs,
-    bilirubin: createEntry(unit, bilirubinText),
-  };
-  return buildNote(selectSettledCalculation({ inputs, editedAt: Date.now() }), true);
-}
+const buildExampleNote = (inputs) => buildNote(calculateSample(inputs, Date.now()), true);
 
 export function renderExampleSection() {
   return renderSection(
