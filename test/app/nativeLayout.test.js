@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+import { sizes } from '../../src/components/theme';
 import { enterBaby, launchApp, openNomogram, pressButton, selectOption } from '../appDriver';
 
 const getStyle = (node) => StyleSheet.flatten(node.props?.style) ?? {};
@@ -34,4 +35,19 @@ test.each([
   await arrange();
 
   expect(findFullWidthChildren(screen.toJSON())).toEqual([]);
+});
+
+describe('in landscape with large text', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { width: 667, height: 375, scale: 2, fontScale: 2 } }));
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  test('the chart leaves part of the screen for scrolling', async () => {
+    await launchApp();
+    await enterBaby({ value: '14.6' });
+
+    await openNomogram();
+
+    expect(getStyle(screen.getByTestId('chart')).minHeight).toBeLessThan(375 - sizes.header);
+  });
 });

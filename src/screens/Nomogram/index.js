@@ -42,7 +42,8 @@ function Nomogram({ calculation }) {
   const scrollPadding = useScrollPadding();
   const viewportControls = useViewport();
   const [readOutHour, setReadOutHour] = useState(null);
-  const isNarrowScreen = useIsNarrowScreen();
+  // In landscape a taller chart would fill the screen, and its pan gesture would block scrolling.
+  const hasTallChart = useIsNarrowScreen() && height > width;
   const hasSidePanel = width > height && width >= 2 * sizes.sidePanel;
 
   return (
@@ -74,7 +75,7 @@ function Nomogram({ calculation }) {
             aria-label={describeChartContent(calculation)}
             unit={unit}
             flexGrow={1}
-            minHeight={isNarrowScreen ? chartSizes.narrowScreenMinHeight : chartSizes.minHeight}
+            minHeight={hasTallChart ? chartSizes.narrowScreenMinHeight : chartSizes.minHeight}
             marginHorizontal="xs"
             renderPlot={(plot) => (
               <InteractivePlot
