@@ -29,7 +29,7 @@ function listParts({ type, value, quasis, expressions, children }) {
     .map((child) => child.value ?? child.expression);
 }
 
-function joinParts(parts, formatExpression) {
+function formatParts(parts, formatExpression) {
   const text = parts
     .map((part) => (typeof part === 'string' ? part : formatExpression(part)))
     .join('');
@@ -54,8 +54,8 @@ export function extractTexts(source) {
   traverse(parseSync(source, options), {
     'StringLiteral|TemplateLiteral|JSXElement'(path) {
       const parts = listParts(path.node);
-      if (!isUserText(joinParts(parts, () => '#')) || isCode(path)) return;
-      texts.add(joinParts(parts, (node) => `[${describeExpression(node)}]`));
+      if (!isUserText(formatParts(parts, () => '#')) || isCode(path)) return;
+      texts.add(formatParts(parts, (node) => `[${describeExpression(node)}]`));
     },
   });
   return [...texts];

@@ -13,12 +13,12 @@ import {
 import { useEarlierValueSheet } from './EarlierValueSheet';
 
 // A value takes the spare width of its line. The Add button fills a line only when alone on it.
-const CHIP_FLEX_GROW = 100;
+const VALUE_ROW_FLEX_GROW = 100;
 
 function EarlierValueRow({ description, onRemove }) {
   return (
     <Row
-      flexGrow={CHIP_FLEX_GROW}
+      flexGrow={VALUE_ROW_FLEX_GROW}
       justifyContent="space-between"
       maxWidth="100%"
       paddingLeft="l"
